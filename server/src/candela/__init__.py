@@ -1,0 +1,1 @@
+"""The Candela share server."""
