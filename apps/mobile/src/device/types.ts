@@ -29,6 +29,11 @@ export interface Lifecycle {
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+export interface BackButton {
+  /** Calls `listener` for Android's back button instead of navigating. */
+  intercept(listener: () => void): Unsubscribe;
+}
+
 export interface LocalFile {
   uri: string;
   name: string;
@@ -144,6 +149,7 @@ export interface Appearance {
 /** Everything that the app needs from the phone. The entry point supplies the implementation. */
 export interface Device {
   appearance: Appearance;
+  backButton: BackButton;
   contacts: Contacts;
   documents: Documents;
   files: Files;

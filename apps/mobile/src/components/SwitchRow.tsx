@@ -1,0 +1,29 @@
+import { Switch } from "react-native";
+import { Row } from "@/components/Row";
+import { usePalette } from "@/lib/theme";
+
+interface SwitchRowProps {
+  title: string;
+  description?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ title, description, value, onChange }: SwitchRowProps) {
+  const palette = usePalette();
+  return (
+    <Row
+      title={title}
+      description={description}
+      trailing={
+        <Switch
+          aria-label={title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: palette.gray[7], true: palette.accent[9] }}
+          thumbColor="#FFFFFF"
+        />
+      }
+    />
+  );
+}
