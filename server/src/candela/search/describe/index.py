@@ -138,7 +138,7 @@ class DescribeIndex:
             degree = np.maximum(degree, self._score_range(criterion.range))
         if criterion.preference:
             degree = np.maximum(degree, self._score_preference(criterion.preference, is_eligible))
-        return np.subtract(1, degree, out=degree) if criterion.is_negated else degree
+        return 1 - degree if criterion.is_negated else degree
 
     def _score_terms(self, terms: dict[str, float]) -> Scores:
         degree = np.zeros(len(self.product_ids), np.float32)
@@ -172,7 +172,7 @@ class DescribeIndex:
         values = np.log1p(self._intervals[preference.attribute][1])
         eligible_values = values[is_eligible & ~np.isnan(values)]
         if not eligible_values.size or np.ptp(eligible_values) == 0:
-            return np.ones_like(values)
+            return np.ones(len(values), np.float32)
         position = ((values - eligible_values.min()) / np.ptp(eligible_values)).clip(0, 1)
         degree: Scores = np.nan_to_num(position if preference.direction == "high" else 1 - position)
         return degree
