@@ -1,0 +1,7 @@
+import type { HttpClient } from "./httpClient";
+
+export type CatalogAdminApi = Record<never, never>;
+
+export function createCatalogAdminApi(_http: HttpClient): CatalogAdminApi {
+  return {};
+}

@@ -1,0 +1,101 @@
+import type { AxiosRequestConfig } from "axios";
+import type { Files, LocalFile } from "@/device/types";
+import { createTimeoutError } from "./errors";
+import type { TokenSession } from "./session";
+import { TIMEOUT_MS, type Transport } from "./transport";
+
+export interface RequestOptions {
+  params?: Record<string, string | number | boolean | null | undefined>;
+  signal?: AbortSignal;
+}
+
+export interface UploadOptions {
+  /** Receives the fraction of the body that has been sent, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+type UploadFields = Record<string, LocalFile | readonly LocalFile[] | string | number | undefined>;
+
+/** Sends requests as the signed-in user. Every method rejects with `ApiError`. */
+export interface HttpClient {
+  get<Reply>(path: string, options?: RequestOptions): Promise<Reply>;
+  post<Reply>(path: string, body?: unknown, options?: RequestOptions): Promise<Reply>;
+  put<Reply>(path: string, body?: unknown, options?: RequestOptions): Promise<Reply>;
+  patch<Reply>(path: string, body?: unknown, options?: RequestOptions): Promise<Reply>;
+  delete<Reply>(path: string, options?: RequestOptions): Promise<Reply>;
+  /** Posts a multipart form. Times out after `TIMEOUT_MS` without progress. */
+  upload<Reply>(path: string, fields: UploadFields, options?: UploadOptions): Promise<Reply>;
+}
+
+export type UploadFiles = Pick<Files, "createUploadPart">;
+
+async function createForm(fields: UploadFields, files: UploadFiles): Promise<FormData> {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) {
+    if (typeof value === "object") {
+      for (const file of [value].flat()) {
+        form.append(name, (await files.createUploadPart(file)) as Blob, file.name);
+      }
+    } else if (value !== undefined) {
+      form.append(name, String(value));
+    }
+  }
+  return form;
+}
+
+async function sendUpload<Reply>(
+  transport: Transport,
+  request: AxiosRequestConfig,
+  { onProgress, signal }: UploadOptions,
+): Promise<Reply> {
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  let timer = setTimeout(abortRequest, TIMEOUT_MS);
+  if (signal?.aborted) abortRequest();
+  signal?.addEventListener("abort", abortRequest);
+  try {
+    return await transport({
+      ...request,
+      timeout: 0,
+      signal: controller.signal,
+      onUploadProgress({ progress }) {
+        clearTimeout(timer);
+        timer = setTimeout(abortRequest, TIMEOUT_MS);
+        if (progress !== undefined) onProgress?.(progress);
+      },
+    });
+  } catch (error) {
+    throw controller.signal.aborted && !signal?.aborted ? createTimeoutError() : error;
+  } finally {
+    clearTimeout(timer);
+    signal?.removeEventListener("abort", abortRequest);
+  }
+}
+
+function addToken(request: AxiosRequestConfig, token: string): AxiosRequestConfig {
+  return { ...request, headers: { Authorization: `Bearer ${token}` } };
+}
+
+export function createHttpClient(
+  transport: Transport,
+  session: TokenSession,
+  files: UploadFiles,
+): HttpClient {
+  function sendRequest<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+    return session.authorize((token) => transport(addToken(request, token)));
+  }
+
+  return {
+    get: (url, options) => sendRequest({ method: "GET", url, ...options }),
+    post: (url, data, options) => sendRequest({ method: "POST", url, data, ...options }),
+    put: (url, data, options) => sendRequest({ method: "PUT", url, data, ...options }),
+    patch: (url, data, options) => sendRequest({ method: "PATCH", url, data, ...options }),
+    delete: (url, options) => sendRequest({ method: "DELETE", url, ...options }),
+    upload: (url, fields, options = {}) =>
+      session.authorize(async (token) => {
+        const data = await createForm(fields, files);
+        return sendUpload(transport, addToken({ method: "POST", url, data }, token), options);
+      }),
+  };
+}
