@@ -1,0 +1,156 @@
+import { replaceEqualDeep } from "@tanstack/query-core";
+import type { SyncPage } from "@/api/sync";
+import {
+  getDocumentKey,
+  hasNewerState,
+  isQuotation,
+  parseTime,
+  WRITABLE_TYPES,
+  type WritableDocument,
+} from "./documents";
+import { SINGLE_KEY } from "./localStore";
+import type { SyncContext } from "./pushWrites";
+import type { ServerCopy } from "./records";
+import { getWriteKey } from "./writeQueue";
+
+/**
+ * A pull from the start over existing data. It ends by reconciling what the server did not send.
+ * Its cursor is not stored until then, so a restart begins it again.
+ */
+interface Resync {
+  cursor: string | null;
+  unseenProductIds: Set<string>;
+  unseenCopies: Map<string, ServerCopy>;
+}
+
+/** Returns true if `held` has changes that a server restored from a backup no longer has. */
+function hasLostChanges(held: WritableDocument, pulled: WritableDocument): boolean {
+  const ageDifference = parseTime(held.updatedAt) - parseTime(pulled.updatedAt);
+  return (
+    ageDifference > 0 ||
+    (ageDifference < 0 && held.version > pulled.version) ||
+    hasNewerState(held, pulled) ||
+    (isQuotation(held) && isQuotation(pulled) && held.state !== "draft" && pulled.state === "draft")
+  );
+}
+
+export class Puller {
+  private resync: Resync | null = null;
+
+  constructor(private readonly context: SyncContext) {}
+
+  /** Fetches and stores one page of changes. */
+  async pullPage(): Promise<SyncPage> {
+    const { api, store, clock } = this.context;
+    const { company, products, serverCopies } = store.tables;
+    const cachedTables = [company, products, serverCopies];
+    const hasUnreadableCache = cachedTables.some((table) => table.unreadableKeys.size > 0);
+    const storedCursor = hasUnreadableCache ? null : store.getSyncState().cursor;
+    const cursor = this.resync ? this.resync.cursor : storedCursor;
+
+    const page = await api.getChanges(cursor);
+    const clockOffsetMs = parseTime(page.serverTime) - clock.getDeviceTime();
+
+    await store.applyChange(async (changedKeys) => {
+      const hasCache = cachedTables.some((table) => table.records.size > 0) || hasUnreadableCache;
+      if (page.reset || (cursor === null && hasCache)) await this.startResync();
+      await this.storePage(page, changedKeys);
+      if (this.resync) this.resync.cursor = page.cursor;
+      if (this.resync && !page.hasMore) await this.finishResync(this.resync, changedKeys);
+      // Last, so that a restart before this point fetches the page again.
+      await store.tables.syncState.setRecord(SINGLE_KEY, {
+        cursor: this.resync ? null : page.cursor,
+        lastSyncedAt: page.hasMore ? store.getSyncState().lastSyncedAt : page.serverTime,
+        clockOffsetMs,
+      });
+    });
+    return page;
+  }
+
+  private async startResync(): Promise<void> {
+    const { store } = this.context;
+    const { syncState, company, products, serverCopies } = store.tables;
+    await syncState.setRecord(SINGLE_KEY, { ...store.getSyncState(), cursor: null });
+    for (const table of [company, products, serverCopies]) {
+      await table.removeRecords(table.unreadableKeys);
+    }
+    this.resync = {
+      cursor: null,
+      unseenProductIds: new Set(store.products.getProducts().map(({ id }) => id)),
+      unseenCopies: new Map(serverCopies.records),
+    };
+  }
+
+  private async storePage(page: SyncPage, changedKeys: Set<string>): Promise<void> {
+    const { store } = this.context;
+    const { serverCopies, company } = store.tables;
+
+    const changedCopies: [string, ServerCopy][] = [];
+    for (const type of WRITABLE_TYPES) {
+      for (const document of page[type]) {
+        const key = getDocumentKey(type, document.id);
+        const held = serverCopies.records.get(key);
+        this.resync?.unseenCopies.delete(key);
+        if (held && replaceEqualDeep(held.document, document) === held.document) continue;
+        changedKeys.add(key);
+        if (this.resync && held && hasLostChanges(held.document, document)) {
+          await this.queueAgain(key, held);
+        }
+        const ownVersions = this.resync ? undefined : held?.ownVersions;
+        changedCopies.push([key, { type, document, ownVersions }]);
+      }
+    }
+    await serverCopies.setRecords(changedCopies);
+
+    for (const { type, id } of page.removed) {
+      const key = getDocumentKey(type, id);
+      changedKeys.add(key);
+      this.resync?.unseenCopies.delete(key);
+      await store.queue.removeWrites(store.queue.getWrites(key));
+      await serverCopies.removeRecords([key]);
+    }
+
+    await store.products.applyChanges(page.products);
+    for (const { id } of page.products) this.resync?.unseenProductIds.delete(id);
+
+    const nextCompany = replaceEqualDeep(store.getCompany(), page.company);
+    if (nextCompany && nextCompany !== store.getCompany()) {
+      await company.setRecord(SINGLE_KEY, nextCompany);
+    }
+  }
+
+  private async finishResync(resync: Resync, changedKeys: Set<string>): Promise<void> {
+    const { store } = this.context;
+    const { serverCopies } = store.tables;
+    // A write may have been refused only because the restored server lacked its customer.
+    for (const write of store.queue.getRejectedWrites()) {
+      changedKeys.add(getWriteKey(write));
+      await store.queue.addWrite(write);
+    }
+    for (const [key, copy] of resync.unseenCopies) {
+      // A different record means that a write was confirmed during the resync.
+      if (serverCopies.records.get(key) !== copy) continue;
+      changedKeys.add(key);
+      await this.queueAgain(key, copy);
+      await serverCopies.removeRecords([key]);
+    }
+    await store.products.applyChanges(
+      store.products
+        .getProducts()
+        .filter(({ id }) => resync.unseenProductIds.has(id))
+        .map((product) => ({ ...product, deleted: true })),
+    );
+    this.resync = null;
+  }
+
+  private queueAgain(key: string, copy: ServerCopy): Promise<void> {
+    const { store } = this.context;
+    const visible = store.getVisibleDocument(key) ?? copy.document;
+    // Sharing leaves `stateChangedAt` null, and the server applies no state without it.
+    const document =
+      isQuotation(visible) && visible.state !== "draft"
+        ? { ...visible, stateChangedAt: visible.stateChangedAt ?? visible.sentAt }
+        : visible;
+    return store.queue.addWrite({ type: copy.type, document, hasContentEdit: true });
+  }
+}
