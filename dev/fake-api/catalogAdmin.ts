@@ -1,0 +1,6 @@
+import type { CatalogAdminApi } from "@/api/catalogAdmin";
+import type { FakeContext } from "./context";
+
+export function createFakeCatalogAdminApi(_context: FakeContext): CatalogAdminApi {
+  return {};
+}

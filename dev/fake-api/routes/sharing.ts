@@ -1,0 +1,3 @@
+import type { FakeApp } from "./types";
+
+export function registerSharingRoutes(_app: FakeApp): void {}

@@ -1,0 +1,3 @@
+import type { FakeApp } from "./types";
+
+export function registerStatsRoutes(_app: FakeApp): void {}
