@@ -1,0 +1,15 @@
+"""The production web server: `gunicorn`, run from this directory."""
+
+import os
+
+from candela.settings import load_settings
+
+HTTP_THREAD_COUNT = 30
+
+wsgi_app = "candela.app:create_app()"
+bind = f"{os.environ.get('HOST') or '127.0.0.1'}:{os.environ.get('PORT') or 8000}"
+# Each WebSocket occupies a thread for as long as it is open.
+threads = load_settings().max_socket_count + HTTP_THREAD_COUNT
+# Open sockets never finish, so a shutdown always waits this long.
+graceful_timeout = 5
+keepalive = 75
