@@ -1,0 +1,24 @@
+import { useDocuments } from "@/features/sync/hooks/useDocuments";
+import { useWorkspace } from "@/features/sync/hooks/useWorkspace";
+import { getProductQty } from "../lib/itemEdits";
+import { sortByActivity } from "../lib/listing";
+
+interface DraftWithProduct {
+  quotationId: string;
+  /** The customer's name, or the number of a draft that has no customer. */
+  title: string;
+  qty: number;
+}
+
+/** Returns the drafts that hold `productId`, newest first. */
+export function useDraftsWithProduct(productId: string): DraftWithProduct[] {
+  const workspace = useWorkspace();
+  const drafts = useDocuments("quotations").filter(
+    ({ state, items }) => state === "draft" && getProductQty(items, productId) > 0,
+  );
+  return sortByActivity(drafts).map(({ id, number, customerId, items }) => ({
+    quotationId: id,
+    title: (customerId && workspace.getDocument("customers", customerId)?.name) || number,
+    qty: getProductQty(items, productId),
+  }));
+}
