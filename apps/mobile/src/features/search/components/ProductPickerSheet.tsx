@@ -1,0 +1,97 @@
+import { FlashList } from "@shopify/flash-list";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { type ReactNode, useMemo, useState } from "react";
+import { View } from "react-native";
+import type { Product } from "@/api/types";
+import { CardSegment } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
+import { SearchField } from "@/components/SearchField";
+import { SectionHeader } from "@/components/Section";
+import { SkeletonRows } from "@/components/Skeleton";
+import { ModalSheet } from "@/components/sheet/ModalSheet";
+import { useDocuments } from "@/features/sync/hooks/useDocuments";
+import { useModelSearch } from "../hooks/useModelSearch";
+import { getModelIndex } from "../lib/modelSearch";
+import { ModelMatchRow } from "./ModelMatchRow";
+
+interface ProductPickerSheetProps {
+  title?: string;
+  subtitle?: string;
+  initialQuery?: string;
+  /** Pinned below the search field. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Rendered below a product's price. */
+  renderAccessory?: (product: Product) => ReactNode;
+  /** The sheet stays open; unmount it here to pick only one product. */
+  onSelect: (product: Product) => void;
+  onClose: () => void;
+}
+
+/** Chooses a product from the phone's catalog by model number or name. Open while mounted. */
+export function ProductPickerSheet({
+  title = "Choose a product",
+  subtitle,
+  initialQuery = "",
+  header,
+  footer,
+  renderAccessory,
+  onSelect,
+  onClose,
+}: ProductPickerSheetProps) {
+  const [query, setQuery] = useState(initialQuery);
+  const products = useDocuments("products");
+  const allMatches = useMemo(
+    () => getModelIndex(products).entries.map(({ product }) => ({ product, modelRange: null })),
+    [products],
+  );
+  const search = useModelSearch(query);
+  const matches = query.trim() === "" ? allMatches : search.matches;
+
+  function renderEmptyState() {
+    if (search.status === "pending") return <SkeletonRows rowCount={3} />;
+    if (products.length === 0) {
+      return <EmptyState title="No products yet" message="An admin adds them in Catalog admin." />;
+    }
+    return (
+      <EmptyState
+        icon={MagnifyingGlassIcon}
+        title="No such product"
+        message="Check the model number, or try a word from its name."
+      />
+    );
+  }
+
+  return (
+    <ModalSheet title={title} subtitle={subtitle} layout="full" footer={footer} onClose={onClose}>
+      <View className="gap-2 px-4 py-3">
+        <SearchField label="Model number or name" value={query} onChangeText={setQuery} />
+        {header}
+      </View>
+      <FlashList
+        data={matches}
+        extraData={renderAccessory}
+        keyExtractor={({ product }) => product.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
+        ListHeaderComponent={
+          search.status === "similar" && matches.length > 0 ? (
+            <SectionHeader title="Did you mean" />
+          ) : null
+        }
+        ListEmptyComponent={renderEmptyState()}
+        renderItem={({ item, index }) => (
+          <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
+            <ModelMatchRow
+              match={item}
+              accessory={renderAccessory?.(item.product)}
+              onPress={() => onSelect(item.product)}
+            />
+          </CardSegment>
+        )}
+      />
+    </ModalSheet>
+  );
+}
