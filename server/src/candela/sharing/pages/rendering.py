@@ -1,0 +1,34 @@
+from decimal import Decimal
+
+from jinja2 import Environment, PackageLoader, StrictUndefined
+
+from candela.media.service import get_variant_url
+from candela.rupees import format_rupees, format_rupees_short
+from candela.sharing.pages.assets import get_assets_version
+
+
+def _format_percentage(percentage: Decimal) -> str:
+    return f"{percentage.normalize():f}%"
+
+
+# Separate from Flask's environment, so these options and filters affect no other template.
+_environment = Environment(
+    loader=PackageLoader("candela.sharing.pages"),
+    autoescape=True,
+    auto_reload=False,
+    lstrip_blocks=True,
+    trim_blocks=True,
+    undefined=StrictUndefined,
+)
+_environment.filters.update(
+    medium=lambda url: get_variant_url(url, "medium"),
+    thumbnail=lambda url: get_variant_url(url, "thumbnail"),
+    percentage=_format_percentage,
+    rupees=format_rupees,
+    short_rupees=format_rupees_short,
+)
+
+
+def render_page(template_name: str, **context: object) -> str:
+    template = _environment.get_template(template_name)
+    return template.render(assets=f"/s/assets/{get_assets_version()}", **context)
