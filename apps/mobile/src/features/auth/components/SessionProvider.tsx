@@ -8,9 +8,7 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
   const { secureStorage } = useDevice();
   const [session] = useState(() => createSession(api, secureStorage));
 
-  useEffect(() => {
-    void session.restore();
-  }, [session]);
+  useEffect(() => session.start(), [session]);
 
   return <SessionContext value={session}>{children}</SessionContext>;
 }

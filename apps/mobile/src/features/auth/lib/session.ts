@@ -2,7 +2,7 @@ import { replaceEqualDeep } from "@tanstack/query-core";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Api } from "@/api/api";
 import type { PasswordChange, ProfileChange } from "@/api/auth";
-import type { SignOutReason } from "@/api/session";
+import type { SessionEvent, SignOutReason } from "@/api/session";
 import type { User } from "@/api/types";
 import type { SecureStorage } from "@/device/types";
 import { createMutex } from "@/features/sync/lib/mutex";
@@ -29,8 +29,11 @@ export interface SessionActions {
 export interface Session {
   state: StoreApi<SessionState>;
   actions: SessionActions;
-  /** Restores the stored session without a request, so that the app opens offline. */
-  restore(): Promise<void>;
+  /**
+   * Restores the stored session without a request, so that the app opens offline, and follows
+   * the Api's session events until the returned function is called.
+   */
+  start(): () => void;
 }
 
 export function createSession(
@@ -45,8 +48,11 @@ export function createSession(
   const runExclusive = createMutex();
   let current: StoredSession | null = null;
 
-  function storeSession(session: StoredSession | null): Promise<void> {
-    return runExclusive(() => writeSession(secureStorage, session));
+  function replaceSession(session: StoredSession | null): Promise<void> {
+    return runExclusive(async () => {
+      await writeSession(secureStorage, session);
+      activateSession(session);
+    });
   }
 
   function activateSession(session: StoredSession | null, reason?: SignOutReason): void {
@@ -61,7 +67,7 @@ export function createSession(
 
   // A failed write is harmless here: after a restart the server repeats the same information.
   function storeCurrentSession(): void {
-    storeSession(current).catch(() => undefined);
+    runExclusive(() => writeSession(secureStorage, current)).catch(() => undefined);
   }
 
   function updateUser(changedUser: User): void {
@@ -73,27 +79,26 @@ export function createSession(
     storeCurrentSession();
   }
 
-  api.session.subscribe((event) => {
+  function handleSessionEvent(event: SessionEvent): void {
     if (event.kind === "ended") activateSession(null, event.reason);
     else current &&= { ...current, tokens: event.tokens };
     storeCurrentSession();
-  });
+  }
 
   return {
     state,
-    restore: async () => activateSession(await readSession(secureStorage)),
+    start() {
+      void runExclusive(async () => activateSession(await readSession(secureStorage)));
+      return api.session.subscribe(handleSessionEvent);
+    },
     actions: {
       async signIn(email, password) {
         const { token, refreshToken, user } = await api.auth.signIn(email, password);
-        const session = { tokens: { token, refreshToken }, user };
-        await storeSession(session);
-        activateSession(session);
+        await replaceSession({ tokens: { token, refreshToken }, user });
       },
       async signOut() {
         const refreshToken = current?.tokens.refreshToken;
-        current = null;
-        await storeSession(null);
-        activateSession(null);
+        await replaceSession(null);
         // Not awaited: signing out works offline, and the device no longer holds the token.
         if (refreshToken) api.auth.signOut(refreshToken).catch(() => undefined);
       },

@@ -49,20 +49,25 @@ export function hasNewerState(document: WritableDocument, other: WritableDocumen
   );
 }
 
-/**
- * Returns the content of `edited` with the server-owned fields of `stored`, and the state of
- * whichever changed it last. The server merges a write in the same way.
- */
-export function mergeDocuments<Document extends WritableDocument>(
-  edited: Document,
+/** A local change. Only the parts that its flags name are taken from `document`. */
+export interface Edit<Document extends WritableDocument = WritableDocument> {
+  document: Document;
+  hasContentEdit: boolean;
+  hasStateEdit: boolean;
+}
+
+/** Returns `stored` after `edit`. As on the server, an edit cannot set server-owned fields. */
+export function applyEdit<Document extends WritableDocument>(
+  { document, hasContentEdit, hasStateEdit }: Edit<Document>,
   stored: Document,
 ): Document {
-  if (!isQuotation(edited) || !isQuotation(stored)) return edited;
-  const { state, stateChangedAt } = hasNewerState(edited, stored) ? edited : stored;
+  const content = hasContentEdit ? document : stored;
+  if (!isQuotation(document) || !isQuotation(stored)) return content;
+  const stateSource = hasStateEdit && hasNewerState(document, stored) ? document : stored;
   return {
-    ...edited,
-    state,
-    stateChangedAt,
+    ...content,
+    state: stateSource.state,
+    stateChangedAt: stateSource.stateChangedAt,
     number: stored.number,
     revision: stored.revision,
     shareToken: stored.shareToken,
@@ -75,13 +80,13 @@ export function mergeDocuments<Document extends WritableDocument>(
   };
 }
 
-/** Returns `stored` with the state of `edited`, if that state is newer. */
-export function mergeState<Document extends WritableDocument>(
-  edited: Document,
-  stored: Document,
-): Document {
-  if (!isQuotation(edited) || !hasNewerState(edited, stored)) return stored;
-  return { ...stored, state: edited.state, stateChangedAt: edited.stateChangedAt };
+/** Returns `later`, which was made on top of `earlier`, marked with the changes of both. */
+export function combineEdits<Later extends Edit>(earlier: Edit | undefined, later: Later): Later {
+  return {
+    ...later,
+    hasContentEdit: later.hasContentEdit || Boolean(earlier?.hasContentEdit),
+    hasStateEdit: later.hasStateEdit || Boolean(earlier?.hasStateEdit),
+  };
 }
 
 /** Returns the name by which the user knows `document`. */

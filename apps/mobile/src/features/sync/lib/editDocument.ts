@@ -1,11 +1,11 @@
 import { UserFacingError } from "@/api/errors";
 import type { Clock } from "./clock";
 import {
+  applyEdit,
   type DocumentByType,
   getDocumentKey,
   hasNewerState,
   hasSameContent,
-  mergeDocuments,
   type WritableType,
 } from "./documents";
 import type { LocalStore } from "./localStore";
@@ -37,17 +37,20 @@ export function editDocument<Type extends WritableType>(
     const previous = store.getVisibleDocument(key) as DocumentByType[Type] | undefined;
     const edited = update(previous?.deleted ? undefined : previous);
     const hasContentEdit = !previous || !hasSameContent(type, previous, edited);
-    if (!hasContentEdit && !hasNewerState(edited, previous)) return previous;
+    const hasStateEdit = !previous || hasNewerState(edited, previous);
+    if (!hasContentEdit && !hasStateEdit) return previous;
 
     const document = {
-      ...(previous ? mergeDocuments(edited, previous) : edited),
+      ...(previous
+        ? applyEdit({ document: edited, hasContentEdit, hasStateEdit }, previous)
+        : edited),
       // An edit of an older copy keeps that copy's version, so that the server sees the conflict.
       version: hasContentEdit ? Math.min(edited.version, previous?.version ?? 0) : previous.version,
       updatedAt: hasContentEdit ? clock.createTimestamp(previous?.updatedAt) : previous.updatedAt,
     };
     checkStoredSize(document);
     changedKeys.add(key);
-    await store.queue.addWrite({ type, document, hasContentEdit });
+    await store.queue.addWrite({ type, document, hasContentEdit, hasStateEdit });
     return document;
   });
 }

@@ -2,11 +2,11 @@ import { replaceEqualDeep } from "@tanstack/query-core";
 import { UserFacingError } from "@/api/errors";
 import type { Company } from "@/api/types";
 import {
+  applyEdit,
+  combineEdits,
   type DocumentByType,
   type DocumentType,
   getDocumentKey,
-  mergeDocuments,
-  mergeState,
   type WritableDocument,
   type WritableType,
 } from "./documents";
@@ -142,8 +142,6 @@ export class LocalStore {
     const lastWrite = writes.at(-1);
     if (!lastWrite || !stored) return lastWrite?.document ?? stored;
     if (lastWrite.rejection && lastWrite.document.deleted) return stored;
-    return writes.some((write) => write.hasContentEdit)
-      ? mergeDocuments(lastWrite.document, stored)
-      : mergeState(lastWrite.document, stored);
+    return applyEdit(writes.reduce(combineEdits), stored);
   }
 }

@@ -39,7 +39,6 @@ export class ProductShards {
   /** Adds or replaces `products`, and removes those that are marked deleted. */
   async applyChanges(products: readonly Product[]): Promise<void> {
     const changedShards = new Map<string, Product[]>();
-    const addedKeyById = new Map<string, string>();
     const editShard = (shardKey: string): Product[] => {
       const shard = changedShards.get(shardKey) ?? [...(this.table.records.get(shardKey) ?? [])];
       changedShards.set(shardKey, shard);
@@ -59,13 +58,14 @@ export class ProductShards {
         const lastShard = changedShards.get(lastKey) ?? this.table.records.get(lastKey) ?? [];
         if (lastShard.length >= SHARD_SIZE) this.lastShardIndex += 1;
         editShard(String(this.lastShardIndex)).push(product);
-        addedKeyById.set(product.id, String(this.lastShardIndex));
       }
     }
-    if (changedShards.size === 0) return;
 
-    await this.table.setRecords([...changedShards]);
-    for (const [id, shardKey] of addedKeyById) this.shardKeyById.set(id, shardKey);
-    this.productList = null;
+    // One shard at a time, so that the index matches the disk even if a write fails.
+    for (const [shardKey, shard] of changedShards) {
+      await this.table.setRecord(shardKey, shard);
+      for (const { id } of shard) this.shardKeyById.set(id, shardKey);
+      this.productList = null;
+    }
   }
 }

@@ -85,6 +85,15 @@ export class Puller {
     const { store } = this.context;
     const { serverCopies, company } = store.tables;
 
+    // First, because a document that was transferred away and back is in both lists.
+    for (const { type, id } of page.removed) {
+      const key = getDocumentKey(type, id);
+      changedKeys.add(key);
+      this.resync?.unseenCopies.delete(key);
+      await store.queue.removeWrites(store.queue.getWrites(key));
+      await serverCopies.removeRecords([key]);
+    }
+
     const changedCopies: [string, ServerCopy][] = [];
     for (const type of WRITABLE_TYPES) {
       for (const document of page[type]) {
@@ -101,14 +110,6 @@ export class Puller {
       }
     }
     await serverCopies.setRecords(changedCopies);
-
-    for (const { type, id } of page.removed) {
-      const key = getDocumentKey(type, id);
-      changedKeys.add(key);
-      this.resync?.unseenCopies.delete(key);
-      await store.queue.removeWrites(store.queue.getWrites(key));
-      await serverCopies.removeRecords([key]);
-    }
 
     await store.products.applyChanges(page.products);
     for (const { id } of page.products) this.resync?.unseenProductIds.delete(id);
@@ -151,6 +152,11 @@ export class Puller {
       isQuotation(visible) && visible.state !== "draft"
         ? { ...visible, stateChangedAt: visible.stateChangedAt ?? visible.sentAt }
         : visible;
-    return store.queue.addWrite({ type: copy.type, document, hasContentEdit: true });
+    return store.queue.addWrite({
+      type: copy.type,
+      document,
+      hasContentEdit: true,
+      hasStateEdit: true,
+    });
   }
 }

@@ -2,10 +2,10 @@ import { ApiError } from "@/api/errors";
 import type { Conflict, SyncApi } from "@/api/sync";
 import type { Clock } from "./clock";
 import {
+  applyEdit,
   getDocumentKey,
   getDocumentLabel,
   isQuotation,
-  mergeState,
   parseTime,
   type WritableDocument,
 } from "./documents";
@@ -44,9 +44,9 @@ export function isWaitingForCustomer(store: LocalStore, write: QueuedWrite): boo
   return customerKey !== undefined && !store.tables.serverCopies.records.has(customerKey);
 }
 
-function buildBody({ document, hasContentEdit }: QueuedWrite, copy?: ServerCopy): WritableDocument {
-  if (!copy) return document;
-  if (!hasContentEdit) return mergeState(document, copy.document);
+function buildBody(write: QueuedWrite, copy?: ServerCopy): WritableDocument {
+  if (!copy) return write.document;
+  const document = applyEdit(write, copy.document);
   const { first = 0, last = 0 } = copy.ownVersions ?? {};
   const isOwnVersion = first <= document.version && document.version < last;
   return isOwnVersion ? { ...document, version: last } : document;

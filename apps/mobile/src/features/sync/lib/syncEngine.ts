@@ -130,11 +130,17 @@ export class SyncEngine {
     return errors;
   }
 
-  /** Lists writes that have failed least first, so that a failing write blocks no other. */
+  /**
+   * Lists writes that have failed least first, so that a failing write blocks no other, and
+   * those that wait for their customer last.
+   */
   private listDueWrites(): QueuedWrite[] {
-    const { queue } = this.context.store;
+    const { store } = this.context;
+    const { queue } = store;
     const getFailureCount = (write: QueuedWrite): number =>
-      this.failureCountByKey.get(getWriteKey(write)) ?? 0;
+      isWaitingForCustomer(store, write)
+        ? Number.MAX_SAFE_INTEGER
+        : (this.failureCountByKey.get(getWriteKey(write)) ?? 0);
     return queue
       .getDocumentKeys()
       .flatMap((key) => queue.getNextWrite(key) ?? [])

@@ -1,15 +1,15 @@
-import { getDocumentKey, type WritableDocument, type WritableType } from "./documents";
+import { combineEdits, type Edit, getDocumentKey, type WritableType } from "./documents";
 import type { RecordTable } from "./recordTable";
 
-export interface QueuedWrite {
+/** The `version` of a write's document is the version that the edit started from. */
+export interface NewWrite extends Edit {
+  type: WritableType;
+}
+
+export interface QueuedWrite extends NewWrite {
   /** The position in the queue, and the record's key. */
   sequence: number;
   writeId: string;
-  type: WritableType;
-  /** The edited document. Its `version` is the version that the edit started from. */
-  document: WritableDocument;
-  /** False when only a quotation's state changed. */
-  hasContentEdit: boolean;
   /** Set when the server refused the write, which then waits for the user. */
   rejection: Rejection | null;
 }
@@ -20,8 +20,6 @@ interface Rejection {
 }
 
 type RejectedWrite = QueuedWrite & { rejection: Rejection };
-
-export type NewWrite = Pick<QueuedWrite, "type" | "document" | "hasContentEdit">;
 
 export function getWriteKey({ type, document }: NewWrite): string {
   return getDocumentKey(type, document.id);
@@ -89,22 +87,21 @@ export class WriteQueue {
     const replaced =
       lastWrite && (lastWrite.rejection || !this.wasAttempted(lastWrite)) ? lastWrite : undefined;
     await this.storeWrite({
-      ...write,
+      ...combineEdits(replaced, write),
       sequence: replaced?.sequence ?? ++this.lastSequence,
       writeId: this.createUuid(),
-      hasContentEdit: write.hasContentEdit || (replaced?.hasContentEdit ?? false),
       rejection: null,
     });
     this.additionCount += 1;
   }
 
-  /** Records a refusal. A later write of the same document takes over the refused content. */
+  /** Records a refusal. A later write of the same document takes over the refused changes. */
   async rejectWrite(write: QueuedWrite, rejection: Rejection): Promise<void> {
     const laterWrite = this.getWrites(getWriteKey(write)).find(
       ({ sequence }) => sequence > write.sequence,
     );
     if (!laterWrite) return this.storeWrite({ ...write, rejection });
-    if (write.hasContentEdit) await this.storeWrite({ ...laterWrite, hasContentEdit: true });
+    await this.storeWrite(combineEdits(write, laterWrite));
     await this.removeWrites([write]);
   }
 

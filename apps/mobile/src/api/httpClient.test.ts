@@ -1,0 +1,55 @@
+import { createNetworkError } from "./errors";
+import { createHttpClient } from "./httpClient";
+import { createTokenSession } from "./session";
+
+const PHOTO = { uri: "file:///photo.jpg", name: "photo.jpg", mimeType: "image/jpeg" };
+
+/** Starts an upload whose request ends only when it is aborted. */
+async function startUpload(options = {}) {
+  const transport = jest.fn(
+    ({ signal }) =>
+      new Promise((_resolve, reject) => {
+        signal.addEventListener("abort", () => reject(createNetworkError()));
+      }),
+  );
+  const session = createTokenSession(jest.fn());
+  session.setTokens({ token: "token", refreshToken: "refresh" });
+  const http = createHttpClient(transport, session, { createUploadPart: async () => new Blob([]) });
+  const onError = jest.fn();
+  http.upload("/media", { file: PHOTO }, options).catch(onError);
+  await jest.advanceTimersByTimeAsync(0);
+  return { request: transport.mock.calls[0][0], onError };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it("lets an upload run past 15 seconds while it makes progress", async () => {
+  const onProgress = jest.fn();
+  const { request, onError } = await startUpload({ onProgress });
+
+  for (const progress of [0.25, 0.5, 0.75]) {
+    await jest.advanceTimersByTimeAsync(14_000);
+    request.onUploadProgress({ progress });
+  }
+
+  expect(onError).not.toHaveBeenCalled();
+  expect(onProgress.mock.calls).toEqual([[0.25], [0.5], [0.75]]);
+});
+
+it("times an upload out after 15 seconds without progress", async () => {
+  const { onError } = await startUpload();
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ status: 0, code: "timeout" }));
+});
+
+it("stops an upload when the caller aborts it", async () => {
+  const controller = new AbortController();
+  const { request } = await startUpload({ signal: controller.signal });
+
+  controller.abort();
+
+  expect(request.signal.aborted).toBe(true);
+});
