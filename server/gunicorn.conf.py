@@ -13,3 +13,6 @@ threads = load_settings().max_socket_count + HTTP_THREAD_COUNT
 # Open sockets never finish, so a shutdown always waits this long.
 graceful_timeout = 5
 keepalive = 75
+worker_connections = 2000
+# Its default path is shared by every gunicorn of the same user.
+control_socket_disable = True

@@ -13,7 +13,6 @@ from candela.database import Base, session
 from candela.jobs.runner import job_handlers, run_job
 from candela.rate_limits import limiter
 from candela.settings import Settings
-from candela.sync.models import SyncCounter
 from tests.builders import create_access_token, create_user
 from tests.support.clients import EventRecorder, IsolatedClient
 from tests.support.databases import create_scratch_database
@@ -81,7 +80,6 @@ def app_context(request):
         for table in reversed(Base.metadata.sorted_tables):
             session.execute(table.delete())
         session.execute(insert(Company))
-        session.execute(insert(SyncCounter))
         session.commit()
         limiter.reset()
         yield

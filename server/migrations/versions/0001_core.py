@@ -74,12 +74,16 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT deleted"),
     )
     op.create_table(
-        "sync_counter",
-        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
-        sa.Column("epoch", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
-        sa.Column("revision", sa.BigInteger(), server_default="0", nullable=False),
-        sa.CheckConstraint("id = 1", name=op.f("ck_sync_counter_single_row")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_counter")),
+        "sync_revisions",
+        sa.Column("revision", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("token", sa.Uuid(), nullable=False),
+        sa.Column(
+            "created_at",
+            sa.DateTime(timezone=True),
+            server_default=sa.text("now()"),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("revision", name=op.f("pk_sync_revisions")),
     )
     op.create_table(
         "users",
@@ -298,7 +302,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("quotation_id", "id", name=op.f("pk_quote_items")),
     )
     op.execute("INSERT INTO company (id) VALUES (1)")
-    op.execute("INSERT INTO sync_counter (id) VALUES (1)")
 
 
 def downgrade() -> None:
@@ -317,7 +320,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
     op.drop_table("users")
-    op.drop_table("sync_counter")
+    op.drop_table("sync_revisions")
     op.drop_index(
         "uq_products_model_no", table_name="products", postgresql_where=sa.text("NOT deleted")
     )

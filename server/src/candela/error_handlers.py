@@ -15,6 +15,8 @@ logger = logging.getLogger(__name__)
 
 CODES_AND_MESSAGES = {
     400: ("bad_request", "The request could not be read."),
+    401: ("unauthorized", "Please sign in again."),
+    403: ("forbidden", "You don't have access to this."),
     404: ("not_found", "This could not be found."),
     405: ("method_not_allowed", "This action is not supported."),
     413: ("too_large", "This is too large to send."),

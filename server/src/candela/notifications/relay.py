@@ -44,7 +44,9 @@ class Relay:
             self._has_missed_messages = True
 
     def _listen(self) -> None:
-        with psycopg.connect(self._database_url, autocommit=True, connect_timeout=5) as connection:
+        with psycopg.connect(
+            self._database_url, autocommit=True, connect_timeout=5, application_name="candela-relay"
+        ) as connection:
             connection.execute(f"LISTEN {CHANNEL}")
             self._listening.set()
             if self._has_missed_messages:

@@ -14,16 +14,12 @@ class RoomGroup:
 
 
 def group_by_room(items: Sequence[QuoteItem]) -> list[RoomGroup]:
-    """Group in order of first appearance, ignoring case. Items without a room come last."""
-    items_by_key: dict[str, list[QuoteItem]] = {}
+    """Group in order of first appearance. Items without a room come last."""
+    items_by_room: dict[str | None, list[QuoteItem]] = {}
     for item in items:
-        items_by_key.setdefault((item.room or "").strip().lower(), []).append(item)
+        items_by_room.setdefault(item.room or None, []).append(item)
     groups = [
-        RoomGroup(
-            room=(room_items[0].room or "").strip() or None,
-            items=room_items,
-            subtotal=sum(map(calculate_line_total, room_items), ZERO),
-        )
-        for room_items in items_by_key.values()
+        RoomGroup(room, room_items, sum(map(calculate_line_total, room_items), ZERO))
+        for room, room_items in items_by_room.items()
     ]
     return sorted(groups, key=lambda group: group.room is None)

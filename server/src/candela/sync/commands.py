@@ -1,12 +1,12 @@
 import click
 
 from candela.database import session
-from candela.sync.revisions import start_new_epoch
+from candela.sync.revisions import invalidate_cursors
 
 
 @click.command("reset-sync")
 def reset_sync() -> None:
     """Make every phone sync from the start. Run it after restoring a backup."""
-    start_new_epoch()
+    invalidate_cursors()
     session.commit()
     click.echo("Phones will sync from the start and send what the database lacks.")

@@ -8,21 +8,25 @@ LAST_ID = UUID(int=2**128 - 1)
 
 @dataclass(frozen=True)
 class Cursor:
-    """A position in the order (revision, id), valid within one epoch."""
+    """A position in the order (revision, id), with the token that its revision had."""
 
-    epoch: UUID
-    revision: int = 0
+    token: UUID
+    revision: int
     document_id: UUID = LAST_ID
 
     def encode(self) -> str:
-        return f"{self.epoch.hex}.{self.revision}.{self.document_id.hex}"
+        return f"{self.token.hex}.{self.revision}.{self.document_id.hex}"
 
     @classmethod
     def decode(cls, text: str) -> Self | None:
         """Return None when `text` is not a cursor."""
         try:
-            epoch, revision, document_id = text.split(".")
-            cursor = cls(UUID(epoch), int(revision), UUID(document_id))
+            token, revision, document_id = text.split(".")
+            return cls(UUID(token), int(revision), UUID(document_id))
         except ValueError:
             return None
-        return cursor if cursor.revision >= 0 else None
+
+
+# The token of a revision that precedes every recorded one.
+NO_TOKEN = UUID(int=0)
+FIRST_CURSOR = Cursor(NO_TOKEN, 0)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, func
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from candela.clock import get_current_time
@@ -14,23 +14,22 @@ class DocumentMixin:
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     # Counts content changes.
     version: Mapped[int] = mapped_column(default=1)
-    # The sync counter's value at the last change of any kind.
+    # The SyncRevision of the last change of any kind.
     revision: Mapped[int] = mapped_column(BigInteger)
     # The time of the last content edit, by which the last write wins.
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time)
     deleted: Mapped[bool] = mapped_column(default=False)
 
 
-class SyncCounter(Base):
-    """The single row that numbers write transactions in commit order."""
+class SyncRevision(Base):
+    """One write transaction. Revisions are allocated under a lock, so they follow commit order."""
 
-    __tablename__ = "sync_counter"
-    __table_args__ = (CheckConstraint("id = 1", name="single_row"),)
+    __tablename__ = "sync_revisions"
 
-    id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False, default=1)
-    # Replaced after a restore, which invalidates every cursor.
-    epoch: Mapped[UUID] = mapped_column(server_default=func.gen_random_uuid())
-    revision: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    revision: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    # A restored database reuses revision numbers, but never with the same token.
+    token: Mapped[UUID]
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
 
 class DocumentWrite(Base):

@@ -1,6 +1,7 @@
 """Reads the changes after a cursor, one bounded page at a time."""
 
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import BigInteger, Select, bindparam, literal, select, tuple_, union_all
 from sqlalchemy.orm import selectinload
@@ -12,8 +13,8 @@ from candela.company.service import get_company
 from candela.customers.models import Customer
 from candela.database import session
 from candela.quotations.models import ITEM_COUNT, Quotation
-from candela.sync.cursor import Cursor
-from candela.sync.models import DocumentRemoval, SyncCounter
+from candela.sync.cursor import FIRST_CURSOR, NO_TOKEN, Cursor
+from candela.sync.models import DocumentRemoval, SyncRevision
 from candela.sync.schemas import SyncPage
 from candela.team.models import User
 
@@ -48,7 +49,12 @@ def _select_keys(field: str, model: Any) -> Select[Any]:
     return _select_changed(model, *columns).limit(PAGE_CAPACITY + 1)
 
 
-_SELECT_COUNTER = select(SyncCounter.epoch, SyncCounter.revision)
+_SELECT_LATEST_REVISION = (
+    select(SyncRevision.token, SyncRevision.revision)
+    .order_by(SyncRevision.revision.desc())
+    .limit(1)
+)
+_SELECT_TOKEN = select(SyncRevision.token).where(SyncRevision.revision == bindparam("revision"))
 _SELECT_KEYS = (
     union_all(*(_select_keys(field, model) for field, model in MODELS.items()))
     .order_by("revision", "id")
@@ -59,14 +65,15 @@ _SELECT_ROWS["quotations"] = _SELECT_ROWS["quotations"].options(selectinload(Quo
 
 
 def read_page(user: User, since: str) -> SyncPage:
-    # The counter is read first and bounds the page: every revision up to it has committed.
-    latest = Cursor(*session.execute(_SELECT_COUNTER).one())
+    # The latest revision is read first and bounds the page: all up to it have committed.
+    latest_row = session.execute(_SELECT_LATEST_REVISION).first()
+    latest = Cursor(*latest_row) if latest_row else FIRST_CURSOR
     start = Cursor.decode(since)
     page: dict[str, Any] = {"user": user, "cursor": latest.encode()}
 
     if start != latest:
-        if start is None or start.epoch != latest.epoch or start.revision > latest.revision:
-            start = Cursor(latest.epoch)
+        if start is None or not _is_in_history(start, latest):
+            start = FIRST_CURSOR
             page["reset"] = bool(since)
         fields, end = _find_page_extent(user, start, latest)
         parameters = _build_parameters(user, start, end)
@@ -77,18 +84,27 @@ def read_page(user: User, since: str) -> SyncPage:
     return SyncPage.model_validate({**page, "server_time": get_current_time()})
 
 
+def _get_token(revision: int) -> UUID:
+    return session.scalar(_SELECT_TOKEN, {"revision": revision}) or NO_TOKEN
+
+
+def _is_in_history(cursor: Cursor, latest: Cursor) -> bool:
+    """Report whether `cursor` was issued for this database's history, which a restore rewinds."""
+    return 0 <= cursor.revision <= latest.revision and cursor.token == _get_token(cursor.revision)
+
+
 def _find_page_extent(user: User, start: Cursor, latest: Cursor) -> tuple[set[str], Cursor]:
     """Return the reply fields that have changes, and the position at which the page ends."""
     fields: set[str] = set()
-    end = start
+    last_revision, last_id = start.revision, start.document_id
     total_row_count = 0
     for field, revision, document_id, row_count in session.execute(
         _SELECT_KEYS, _build_parameters(user, start, latest)
     ).all():
         if total_row_count >= PAGE_CAPACITY:
-            return fields, end
+            return fields, Cursor(_get_token(last_revision), last_revision, last_id)
         fields.add(field)
-        end = Cursor(latest.epoch, revision, document_id)
+        last_revision, last_id = revision, document_id
         total_row_count += row_count
     return fields, latest
 

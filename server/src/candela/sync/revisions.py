@@ -1,17 +1,21 @@
 """Revisions order every change, so that a cursor never skips a late commit."""
 
 from typing import cast
-from uuid import uuid4
 
-from sqlalchemy import update
+from sqlalchemy import func, text, update
 
 from candela.database import get_transaction_state, session
 from candela.notifications.events import publish_event
-from candela.sync.models import DocumentMixin, SyncCounter
+from candela.sync.models import DocumentMixin, SyncRevision
 
-_INCREMENT_COUNTER = (
-    update(SyncCounter).values(revision=SyncCounter.revision + 1).returning(SyncCounter.revision)
-).execution_options(synchronize_session=False, autoflush=False)
+WRITE_LOCK_KEY = 0x63616E64
+
+# The row is produced, and so numbered, only once the lock has been granted.
+_LOCK_AND_INSERT_REVISION = text(
+    "INSERT INTO sync_revisions (token) "
+    f"SELECT gen_random_uuid() FROM pg_advisory_xact_lock({WRITE_LOCK_KEY}) "
+    "RETURNING revision"
+)
 
 
 def allocate_revision() -> int:
@@ -21,7 +25,7 @@ def allocate_revision() -> int:
     """
     state = get_transaction_state()
     if "revision" not in state:
-        state["revision"] = session.execute(_INCREMENT_COUNTER).scalar_one()
+        state["revision"] = session.connection().execute(_LOCK_AND_INSERT_REVISION).scalar_one()
     return cast(int, state["revision"])
 
 
@@ -31,7 +35,8 @@ def mark_changed(document: DocumentMixin) -> None:
     publish_event("sync", user_id=getattr(document, "owner_id", None))
 
 
-def start_new_epoch() -> None:
-    """Invalidate every cursor, so that phones sync from the start."""
-    session.execute(update(SyncCounter).values(epoch=uuid4()))
+def invalidate_cursors() -> None:
+    """Make every phone sync from the start."""
+    allocate_revision()
+    session.execute(update(SyncRevision).values(token=func.gen_random_uuid()))
     publish_event("sync")
