@@ -1,0 +1,132 @@
+"""Parsing of a sheet's rows into product values, without reference to the catalog."""
+
+import re
+from collections import Counter, defaultdict
+from dataclasses import dataclass, field
+from typing import Any, NamedTuple
+
+from openpyxl.utils import get_column_letter
+
+from candela.price_list.fields import FIELD_DEFINITIONS, FieldDefinition
+from candela.price_list.headers import ColumnField, count_known_headings
+from candela.price_list.layout import Table, find_table
+from candela.price_list.reader import TOO_MANY_ROWS_MESSAGE, PriceListError
+from candela.price_list.sheets import MAX_PRODUCT_ROW_COUNT, Row, Sheet, format_cell
+from candela.price_list.values import CellError, is_blank
+
+TOTAL_PATTERN = re.compile(r"(grand |sub-? ?)?totals?:?", re.IGNORECASE)
+MAX_QUOTED_LENGTH = 60
+MAX_LISTED_ROW_COUNT = 5
+
+
+@dataclass(slots=True)
+class ParsedRow:
+    number: int
+    values: dict[str, Any] = field(default_factory=dict)
+    """By product attribute. A blank cell has no entry."""
+    errors: list[str] = field(default_factory=list)
+    skip_reason: str | None = None
+
+
+class MappedColumn(NamedTuple):
+    position: int
+    heading: str
+    definition: FieldDefinition
+
+
+def parse_rows(sheet: Sheet, fields: list[ColumnField | None]) -> list[ParsedRow]:
+    table = find_table(sheet)
+    if len(table.rows) > MAX_PRODUCT_ROW_COUNT:
+        raise PriceListError(TOO_MANY_ROWS_MESSAGE)
+    columns = _map_columns(table, fields)
+    # In a CSV file, an unquoted comma moves every later value one column to the right.
+    max_cell_count = len(table.header.cells) if table.header and sheet.name is None else None
+    rows = [_parse_row(row, table, columns, max_cell_count) for row in table.rows]
+    _flag_duplicates(rows)
+    return rows
+
+
+def _map_columns(table: Table, fields: list[ColumnField | None]) -> list[MappedColumn]:
+    if len(fields) != len(table.headings):
+        raise PriceListError("The columns do not match this sheet. Choose the file again.")
+    if "modelNo" not in fields:
+        raise PriceListError("Choose the column that holds the model number.")
+    columns = [
+        MappedColumn(index, heading, FIELD_DEFINITIONS[column_field])
+        for index, (heading, column_field) in enumerate(zip(table.headings, fields, strict=True))
+        if column_field
+    ]
+    labels = Counter(
+        column.heading if column.definition.attribute == "extra_specs" else column.definition.label
+        for column in columns
+    )
+    if "" in labels:
+        raise PriceListError("A column needs a heading to be an extra spec.")
+    label, count = labels.most_common(1)[0]
+    if count > 1:
+        raise PriceListError(f"Two columns are set to {label}. Leave one of them out.")
+    return columns
+
+
+def _parse_row(
+    row: Row, table: Table, columns: list[MappedColumn], max_cell_count: int | None
+) -> ParsedRow:
+    parsed = ParsedRow(row.number, skip_reason=_find_skip_reason(row, table))
+    if parsed.skip_reason:
+        return parsed
+    for position, heading, definition in columns:
+        cell = row.get_cell(position)
+        try:
+            if is_blank(cell):
+                if definition.attribute == "model_no":
+                    parsed.errors.append(f"{_get_address(row, position)} has no model number.")
+            elif definition.attribute == "extra_specs":
+                parsed.values.setdefault("extra_specs", {})[heading] = definition.parse(cell)
+            else:
+                parsed.values[definition.attribute] = definition.parse(cell)
+        except CellError as error:
+            text = format_cell(cell)[:MAX_QUOTED_LENGTH]
+            parsed.errors.append(f"{_get_address(row, position)}: “{text}” {error}.")
+    if max_cell_count is not None and len(row.cells) > max_cell_count:
+        parsed.errors.append(
+            f"{_get_address(row, len(row.cells) - 1)} is beyond the last heading. "
+            "Put quotation marks around a value that has a comma."
+        )
+    return parsed
+
+
+def _find_skip_reason(row: Row, table: Table) -> str | None:
+    first_text = format_cell(next(cell for cell in row.cells if cell != ""))
+    if row.count_filled_cells() == 1 and len(table.headings) > 1:
+        return f"“{first_text[:MAX_QUOTED_LENGTH]}” is a heading or a note."
+    if TOTAL_PATTERN.fullmatch(first_text) and not _has_second_text(row):
+        return "This row is a total."
+    is_header_start = table.header and first_text in table.headings
+    if is_header_start and count_known_headings(row.cells) >= 2:
+        return "This row repeats the column headings."
+    return None
+
+
+def _has_second_text(row: Row) -> bool:
+    """Tell a product of the brand "Total" from a total, whose other cells are amounts."""
+    return sum(bool(re.search(r"[^\W\d]{3}", format_cell(cell))) for cell in row.cells) > 1
+
+
+def _get_address(row: Row, column_index: int) -> str:
+    return f"Cell {get_column_letter(column_index + 1)}{row.number}"
+
+
+def _flag_duplicates(rows: list[ParsedRow]) -> None:
+    rows_by_model: defaultdict[str, list[ParsedRow]] = defaultdict(list)
+    for row in rows:
+        if "model_no" in row.values:
+            rows_by_model[row.values["model_no"].lower()].append(row)
+    for duplicates in rows_by_model.values():
+        if len(duplicates) == 1:
+            continue
+        numbers = [str(row.number) for row in duplicates[:MAX_LISTED_ROW_COUNT]]
+        if len(duplicates) > MAX_LISTED_ROW_COUNT:
+            numbers.append(f"{len(duplicates) - MAX_LISTED_ROW_COUNT} more")
+        message = f"This model number is on rows {', '.join(numbers[:-1])} and {numbers[-1]}."
+        for row in duplicates:
+            row.errors.append(message)
