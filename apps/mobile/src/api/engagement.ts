@@ -1,7 +1,22 @@
 import type { HttpClient } from "./httpClient";
+import type { Schemas } from "./types";
 
-export type EngagementApi = Record<never, never>;
+export type ActivityEntry = Schemas["ActivityEntry"];
+export type ClientContact = Schemas["ClientContact"];
+export type Engagement = Schemas["Engagement"];
+export type FollowUp = Schemas["FollowUp"];
+export type Insight = Schemas["Insight"];
 
-export function createEngagementApi(_http: HttpClient): EngagementApi {
-  return {};
+export interface EngagementApi {
+  getEngagement(quotationId: string): Promise<Engagement>;
+  listActivity(): Promise<ActivityEntry[]>;
+  listFollowUps(): Promise<FollowUp[]>;
+}
+
+export function createEngagementApi(http: HttpClient): EngagementApi {
+  return {
+    getEngagement: (quotationId) => http.get(`/engagement/${quotationId}`),
+    listActivity: () => http.get("/activity"),
+    listFollowUps: () => http.get("/follow-ups"),
+  };
 }
