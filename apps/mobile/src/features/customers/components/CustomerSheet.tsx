@@ -1,0 +1,115 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { UserSwitchIcon } from "phosphor-react-native/src/icons/UserSwitch";
+import { useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { ScrollView } from "react-native";
+import type { Customer } from "@/api/types";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { requestConfirmation } from "@/components/overlay/dialogs";
+import { ModalSheet } from "@/components/sheet/ModalSheet";
+import { usePressAction } from "@/components/usePressAction";
+import type { PickedContact } from "@/device/types";
+import { formatQuantity } from "@/lib/text";
+import { useSaveCustomer } from "../hooks/useSaveCustomer";
+import { customerFormSchema, getCustomerFormInput } from "../lib/customerForm";
+import { listDistinctPhones } from "../lib/customerSearch";
+import { ContactImport } from "./ContactImport";
+import { CustomerFormFields } from "./CustomerFormFields";
+import { EarlierCustomers } from "./EarlierCustomers";
+
+interface CustomerSheetProps {
+  /** The customer to edit. Without one, the sheet chooses or creates a customer. */
+  customer: Customer | undefined;
+  /** How many other quotations an edit of `customer` also changes. */
+  otherQuotationCount: number;
+  onSelect: (customer: Customer) => Promise<void>;
+  onClose: () => void;
+}
+
+export function CustomerSheet({
+  customer: initialCustomer,
+  otherQuotationCount,
+  onSelect,
+  onClose,
+}: CustomerSheetProps) {
+  const [customer, setCustomer] = useState(initialCustomer);
+  const [contact, setContact] = useState<PickedContact | null>(null);
+  const saveCustomer = useSaveCustomer(customer);
+  const form = useForm({
+    resolver: zodResolver(customerFormSchema),
+    defaultValues: getCustomerFormInput(customer),
+  });
+  const { isDirty } = form.formState;
+  const [name, phone] = useWatch({ control: form.control, name: ["name", "phone"] });
+
+  async function selectCustomer(selected: Customer): Promise<void> {
+    await onSelect(selected);
+    onClose();
+  }
+
+  const { handlePress: submit, isPending } = usePressAction(
+    form.handleSubmit(async (fields) => selectCustomer(await saveCustomer(fields))),
+  );
+
+  function importContact(picked: PickedContact): void {
+    setContact(picked);
+    const values = {
+      ...getCustomerFormInput(undefined),
+      name: picked.name,
+      phone: listDistinctPhones(picked)[0]?.number ?? "",
+      email: picked.emails[0] ?? "",
+      sourceContactId: picked.id,
+    };
+    form.reset(values, { keepDefaultValues: true });
+  }
+
+  function startNewCustomer(): void {
+    setCustomer(undefined);
+    form.reset(getCustomerFormInput(undefined));
+  }
+
+  async function confirmClose(): Promise<boolean> {
+    return (
+      !isDirty ||
+      requestConfirmation({
+        title: "Discard these details?",
+        message: "What you typed hasn't been saved.",
+        confirmLabel: "Discard",
+        cancelLabel: "Keep editing",
+        isDestructive: true,
+      })
+    );
+  }
+
+  return (
+    <ModalSheet
+      title={customer ? "Edit customer" : "Customer"}
+      layout="full"
+      onClose={onClose}
+      confirmClose={confirmClose}
+      footer={<Button label="Save customer" isBusy={isPending} onPress={() => void submit()} />}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4">
+        {customer ? (
+          <Button
+            label="Choose a different customer"
+            variant="secondary"
+            size="small"
+            icon={UserSwitchIcon}
+            onPress={startNewCustomer}
+          />
+        ) : (
+          <ContactImport onPick={importContact} />
+        )}
+        {customer && otherQuotationCount > 0 && (
+          <Banner
+            message={`Edits here also show on ${formatQuantity(otherQuotationCount, "other quotation")} for this customer.`}
+          />
+        )}
+        <CustomerFormFields key={customer?.id} form={form} contact={contact} onSubmit={submit} />
+        {!customer && <EarlierCustomers name={name} phone={phone} onSelect={selectCustomer} />}
+      </ScrollView>
+    </ModalSheet>
+  );
+}
