@@ -2,6 +2,7 @@ import { useDocuments } from "@/features/sync/hooks/useDocuments";
 import { useWorkspace } from "@/features/sync/hooks/useWorkspace";
 import { getProductQty } from "../lib/itemEdits";
 import { sortByActivity } from "../lib/listing";
+import { getQuotationTitle } from "../lib/targets";
 
 interface DraftWithProduct {
   quotationId: string;
@@ -16,9 +17,9 @@ export function useDraftsWithProduct(productId: string): DraftWithProduct[] {
   const drafts = useDocuments("quotations").filter(
     ({ state, items }) => state === "draft" && getProductQty(items, productId) > 0,
   );
-  return sortByActivity(drafts).map(({ id, number, customerId, items }) => ({
-    quotationId: id,
-    title: (customerId && workspace.getDocument("customers", customerId)?.name) || number,
-    qty: getProductQty(items, productId),
+  return sortByActivity(drafts).map((draft) => ({
+    quotationId: draft.id,
+    title: getQuotationTitle(workspace, draft),
+    qty: getProductQty(draft.items, productId),
   }));
 }

@@ -5,17 +5,13 @@ import { applyContent, type QuotationContent } from "./content";
 /** Applies only before the first sync has delivered the company profile. */
 const FALLBACK_VALIDITY_DAYS = 15;
 
-export function getDefaultValidUntil(company: Company | null, today: CalendarDate): CalendarDate {
-  return addCalendarDays(today, company?.defaultValidityDays ?? FALLBACK_VALIDITY_DAYS);
-}
-
 export function getDefaultContent(company: Company | null, today: CalendarDate): QuotationContent {
   return {
     customerId: null,
     items: [],
     quoteDiscountPct: 0,
     terms: company?.defaultTerms ?? "",
-    validUntil: getDefaultValidUntil(company, today),
+    validUntil: addCalendarDays(today, company?.defaultValidityDays ?? FALLBACK_VALIDITY_DAYS),
   };
 }
 

@@ -81,6 +81,18 @@ export function updateItem(
   return items.map((item) => (item.id === itemId ? { ...item, ...changes } : item));
 }
 
+export function stepItemQty(
+  items: readonly QuoteItem[],
+  itemId: string,
+  increment: number,
+): QuoteItem[] {
+  return items.map((item) =>
+    item.id === itemId
+      ? { ...item, qty: Math.min(Math.max(item.qty + increment, 1), MAX_QTY) }
+      : item,
+  );
+}
+
 export function removeItem(items: readonly QuoteItem[], itemId: string): QuoteItem[] {
   return sortByRoom(items).filter((item) => item.id !== itemId);
 }

@@ -48,11 +48,16 @@ export function countByState(quotations: readonly Quotation[]): Record<StateFilt
   return counts;
 }
 
+/** Returns true if the client has answered the current version and the member has not decided. */
+export function hasCurrentResponse({ state, response, version }: Quotation): boolean {
+  return isAwaitingDecision(state) && response?.version === version;
+}
+
 /** Returns the latest event of `quotation` as one line for its list row. */
 export function describeActivity(quotation: Quotation, now: Date): string {
   const { state, response, lastOpenedAt, stateChangedAt, updatedAt } = quotation;
   if (state === "draft") return `Edited ${formatRelativeTime(updatedAt, now)}`;
-  if (isAwaitingDecision(state) && response?.version === quotation.version) {
+  if (response && hasCurrentResponse(quotation)) {
     const verb = response.kind === "accepted" ? "Accepted" : "Asked for changes";
     return `${verb} ${formatRelativeTime(response.at, now)}`;
   }

@@ -14,6 +14,15 @@ export interface RoomGroup<Item> {
 }
 
 const NO_ROOM_HEADING = "Other items";
+const COMMON_ROOMS = [
+  "Living room",
+  "Dining",
+  "Bedroom",
+  "Kitchen",
+  "Foyer",
+  "Bathroom",
+  "Outdoor",
+];
 
 /** Returns the rooms of `items` in order of first appearance. */
 export function listRooms(items: readonly RoomItem[]): string[] {
@@ -42,6 +51,13 @@ export function groupItemsByRoom<Item extends RoomItem & PricedItem>(
     }));
 }
 
+export function calculateRoomSubtotal(
+  items: readonly (RoomItem & PricedItem)[],
+  room: string | null,
+): number {
+  return calculateSubtotal(items.filter((item) => (item.room || null) === room));
+}
+
 /**
  * Returns the room for typed `text`, or null if it is blank. Reuses the spelling in `knownRooms`,
  * so that "living  room" does not start a second group beside "Living room".
@@ -53,4 +69,10 @@ export function resolveRoom(
   const name = text?.trim().replace(/\s+/g, " ");
   if (!name) return null;
   return knownRooms.find((room) => room.toLowerCase() === name.toLowerCase()) ?? name;
+}
+
+/** Returns `rooms` followed by the common rooms, without repeats. */
+export function suggestRooms(rooms: readonly string[]): string[] {
+  const commonRooms = COMMON_ROOMS.map((room) => resolveRoom(room, rooms) ?? room);
+  return [...new Set([...rooms, ...commonRooms])];
 }
