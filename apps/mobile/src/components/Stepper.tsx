@@ -1,6 +1,6 @@
 import { MinusIcon } from "phosphor-react-native/src/icons/Minus";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { Pressable, TextInput, useWindowDimensions, View } from "react-native";
 import { Icon, type IconSource } from "@/components/Icon";
 import { showToast } from "@/components/overlay/toasts";
@@ -44,25 +44,36 @@ interface StepperProps {
   value: number | null;
   /** Receives whole numbers from 1 to 9999 only. */
   onChange: (value: number) => void;
+  /** Replaces `onChange` for the buttons, where `value` lags behind quick taps. */
+  onStep?: (increment: 1 | -1) => void;
 }
 
-export function Stepper({ label, value, onChange }: StepperProps) {
+export function Stepper({ label, value, onChange, onStep }: StepperProps) {
   const { haptics } = useDevice();
   const palette = usePalette();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [typedText, setTypedText] = useState<string | null>(null);
+  const valueBeforeTyping = useRef(value);
   const text = typedText ?? String(value ?? "");
   const isInvalid = parseQuantity(text) === null;
 
-  function stepBy(increment: number): void {
+  function stepBy(increment: 1 | -1): void {
     haptics.playSelection();
     setTypedText(null);
-    onChange((value ?? 0) + increment);
+    if (onStep) {
+      onStep(increment);
+    } else {
+      onChange((value ?? 0) + increment);
+    }
   }
 
   function handleChangeText(nextText: string): void {
+    if (typedText === null) {
+      valueBeforeTyping.current = value;
+    }
     setTypedText(nextText);
-    const quantity = parseQuantity(nextText);
+    // Invalid text restores the earlier value: typing 10000 must not leave 1000 behind.
+    const quantity = parseQuantity(nextText) ?? valueBeforeTyping.current;
     if (quantity !== null) {
       onChange(quantity);
     }

@@ -1,0 +1,9 @@
+declare module "*.jpg" {
+  const assetModule: number;
+  export default assetModule;
+}
+
+declare module "*.ttf" {
+  const assetModule: number;
+  export default assetModule;
+}

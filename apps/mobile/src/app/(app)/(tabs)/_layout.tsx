@@ -1,0 +1,3 @@
+import { TabNavigator } from "@/features/shell/components/TabNavigator";
+
+export default TabNavigator;

@@ -1,0 +1,3 @@
+import { MoreScreen } from "@/features/shell/components/MoreScreen";
+
+export default MoreScreen;

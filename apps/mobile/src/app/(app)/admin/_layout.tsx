@@ -1,0 +1,3 @@
+import { AdminNavigator } from "@/features/shell/components/AdminNavigator";
+
+export default AdminNavigator;

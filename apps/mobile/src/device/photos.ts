@@ -1,0 +1,82 @@
+import { ImageManipulator, type ImageManipulatorContext, SaveFormat } from "expo-image-manipulator";
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+import { Asset, requestPermissionsAsync } from "expo-media-library";
+import type { LocalPhoto, Photos } from "@/device/types";
+
+const JPEG_QUALITY = 0.85;
+
+async function saveJpeg(context: ImageManipulatorContext): Promise<LocalPhoto> {
+  const image = await context.renderAsync();
+  try {
+    const { uri, width, height } = await image.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: JPEG_QUALITY,
+    });
+    return { uri, width, height, name: "photo.jpg", mimeType: "image/jpeg" };
+  } finally {
+    image.release();
+    context.release();
+  }
+}
+
+/** Re-encodes the image at `uri`: picks can be HEIC, and they keep their EXIF data. */
+async function convertPhoto(uri: string, maxSide: number): Promise<LocalPhoto> {
+  const context = ImageManipulator.manipulate(uri);
+  // The decoded image has the upright size, which the picker does not always report.
+  const original = await context.renderAsync();
+  const { width, height } = original;
+  if (Math.max(width, height) > maxSide) {
+    context.resize(width > height ? { width: maxSide } : { height: maxSide });
+  }
+  try {
+    return await saveJpeg(context);
+  } finally {
+    original.release();
+  }
+}
+
+export const photos: Photos = {
+  async takePhoto({ maxSide }) {
+    if (!(await requestCameraPermissionsAsync()).granted) {
+      return { status: "denied" };
+    }
+    const asset = (await launchCameraAsync({ mediaTypes: ["images"] })).assets?.[0];
+    return asset
+      ? { status: "picked", value: await convertPhoto(asset.uri, maxSide) }
+      : { status: "cancelled" };
+  },
+
+  // The system picker runs outside the app, so it needs no permission.
+  async pickPhotos({ maxSide, maxCount }) {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: ["images"],
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+    });
+    if (!assets?.length) {
+      return { status: "cancelled" };
+    }
+    // One at a time: a decoded 50-megapixel photo takes 200 MB.
+    const value: LocalPhoto[] = [];
+    for (const asset of assets.slice(0, maxCount)) {
+      value.push(await convertPhoto(asset.uri, maxSide));
+    }
+    return { status: "picked", value };
+  },
+
+  cropPhoto: (photo, rectangle) => saveJpeg(ImageManipulator.manipulate(photo.uri).crop(rectangle)),
+
+  async saveVideo(uri) {
+    const isWriteOnly = true;
+    if (!(await requestPermissionsAsync(isWriteOnly, [])).granted) {
+      return "denied";
+    }
+    await Asset.create(uri);
+    return "saved";
+  },
+};
