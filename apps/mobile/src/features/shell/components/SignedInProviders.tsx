@@ -4,11 +4,13 @@ import { View } from "react-native";
 import { closeDialog } from "@/components/overlay/dialogs";
 import { hideToast } from "@/components/overlay/toasts";
 import { ScreenNoticeContext } from "@/components/screen/contexts";
+import { useSession } from "@/features/auth/hooks/useSession";
 import { MediaLibraryProvider } from "@/features/media/components/MediaLibraryProvider";
 import { OfflineBanner } from "@/features/shell/components/OfflineBanner";
 import { useRefetchOnReconnect } from "@/features/shell/hooks/useRefetchOnReconnect";
 import { WorkspaceProvider } from "@/features/sync/components/WorkspaceProvider";
 
+const BLANK_SCREEN = <View className="flex-1 bg-background" />;
 const OFFLINE_BANNER = <OfflineBanner />;
 
 function createQueryClient(): QueryClient {
@@ -28,6 +30,7 @@ function QueryRefetcher() {
 
 /** Everything here is discarded at sign-out, so the next user of the phone sees none of it. */
 export function SignedInProviders({ userId, children }: { userId: string; children: ReactNode }) {
+  const { updateUser } = useSession();
   const [queryClient] = useState(createQueryClient);
 
   useEffect(
@@ -41,8 +44,8 @@ export function SignedInProviders({ userId, children }: { userId: string; childr
 
   return (
     <QueryClientProvider client={queryClient}>
-      <WorkspaceProvider userId={userId} fallback={<View className="flex-1 bg-background" />}>
-        <MediaLibraryProvider>
+      <WorkspaceProvider userId={userId} onUser={updateUser} fallback={BLANK_SCREEN}>
+        <MediaLibraryProvider fallback={BLANK_SCREEN}>
           <QueryRefetcher />
           <ScreenNoticeContext value={OFFLINE_BANNER}>{children}</ScreenNoticeContext>
         </MediaLibraryProvider>
