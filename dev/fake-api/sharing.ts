@@ -76,13 +76,11 @@ export function createFakeSharingApi({ backend, getCurrentUser }: FakeContext): 
       const owned = lookbooks.filter((entry) => entry.ownerId === ownerId);
       const endOffset = offset + LINK_PAGE_SIZE;
       return {
-        links: owned
-          .slice(offset, endOffset)
-          .map(({ token, productIds, createdAt }) => ({
-            ...getLink(token),
-            productIds,
-            createdAt,
-          })),
+        links: owned.slice(offset, endOffset).map(({ token, productIds, createdAt }) => ({
+          ...getLink(token),
+          productIds,
+          createdAt,
+        })),
         nextOffset: endOffset < owned.length ? endOffset : null,
       };
     },

@@ -1,5 +1,8 @@
 require("react-native-gesture-handler/jestSetup");
 
+// React's recursion otherwise adds hundreds of frames to every logged error.
+Error.stackTraceLimit = 15;
+
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),

@@ -1,0 +1,3 @@
+import { CatalogScreen } from "@/features/catalog/components/CatalogScreen";
+
+export default CatalogScreen;
