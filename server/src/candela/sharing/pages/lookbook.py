@@ -3,13 +3,11 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
-
 from candela.catalog.models import Product
 from candela.company.models import Company
-from candela.database import session
-from candela.sharing.models import LookbookItem, ShareLink
+from candela.sharing.models import ShareLink
 from candela.sharing.pages.card import Card, build_card
+from candela.sharing.pages.queries import load_products
 from candela.sharing.pages.specs import Spec, list_product_specs
 
 COUNT_WORDS = ("One", "Two", "Three", "Four", "Five", "Six", "Seven", "Eight", "Nine", "Ten")
@@ -37,15 +35,7 @@ class LookbookPage:
 
 def build_lookbook_page(link: ShareLink, company: Company) -> LookbookPage | None:
     """Return None if every product has since been deleted from the catalog."""
-    products = [
-        _build_product_view(product)
-        for product in session.scalars(
-            select(Product)
-            .join(LookbookItem)
-            .where(LookbookItem.link_id == link.id, ~Product.deleted)
-            .order_by(LookbookItem.position)
-        )
-    ]
+    products = [_build_product_view(product) for product in load_products(link)]
     if not products:
         return None
 

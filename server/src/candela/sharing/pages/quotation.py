@@ -15,11 +15,12 @@ from candela.quotations.models import Quotation, QuoteItem
 from candela.quotations.rooms import group_by_room
 from candela.quotations.totals import Totals, calculate_totals
 from candela.sharing.pages.card import Card, build_card
+from candela.sharing.pages.queries import load_items
 from candela.sharing.pages.specs import Spec, select_client_specs
 
 PageStatus = Literal["open", "accepted", "expired", "won", "lost"]
 
-SUMMARY_SPEC_LABELS = {"Wattage", "CCT", "Colour temperature"}
+SUMMARY_SPEC_LABELS = {"Wattage", "CCT"}
 
 
 @dataclass(frozen=True, slots=True)
@@ -30,7 +31,6 @@ class ItemView:
     note: str | None
     image_urls: list[str]
     specs: list[Spec]
-    tax_details: list[Spec]
     qty: int
     unit_price: Decimal
     discount_pct: Decimal
@@ -83,9 +83,16 @@ def build_quotation_page(token: str, quotation: Quotation, company: Company) -> 
         [customer.address, customer.gstin and f"GSTIN {customer.gstin}"] if customer else []
     )
     valid_until = _format_date(quotation.valid_until)
-    # The costliest light is the likeliest to have a striking render.
-    items_by_price = sorted(quotation.items, key=lambda item: item.unit_price, reverse=True)
-    image_urls = [item.image_urls[0] for item in items_by_price if item.image_urls]
+    rows = load_items(quotation)
+    items = [item for item, _ in rows]
+    # Renders before catalog photos, and the costliest light first: it is the showpiece.
+    pictures = sorted(
+        (is_catalog_photo, -item.unit_price, item.image_urls[0])
+        for item, is_catalog_photo in rows
+        if item.image_urls
+    )
+    image_urls = [url for _, _, url in pictures]
+    render_urls = (url for is_catalog_photo, _, url in pictures if not is_catalog_photo)
     # A card shows in chat lists and notifications, so it has no amount.
     card_description = " · ".join(
         filter(None, [company.name, quotation.number, f"Valid until {valid_until}"])
@@ -103,12 +110,12 @@ def build_quotation_page(token: str, quotation: Quotation, company: Company) -> 
         number=quotation.number,
         customer_name=customer_name,
         customer_details="\n".join(filter(None, customer_lines)),
-        hero_image_url=image_urls[0] if image_urls else None,
+        hero_image_url=next(render_urls, None),
         valid_until=valid_until,
         updated_on=_format_day(quotation.updated_at, company),
-        rooms=_build_room_views(quotation.items),
+        rooms=_build_room_views(items),
         discount_pct=quotation.quote_discount_pct,
-        totals=calculate_totals(quotation.items, quotation.quote_discount_pct),
+        totals=calculate_totals(items, quotation.quote_discount_pct),
         terms=quotation.terms,
         response=_build_response_view(quotation, company),
         whatsapp_message=f"Hello, I have a question about quotation {quotation.number}.",
@@ -152,15 +159,22 @@ def _build_room_views(items: list[QuoteItem]) -> list[RoomView]:
 def _build_item_view(item: QuoteItem) -> ItemView:
     specs = select_client_specs((spec["label"], spec["value"]) for spec in item.specs)
     summary_values = [value for label, value in specs if label in SUMMARY_SPEC_LABELS]
-    hsn_details = [("HSN", item.hsn_code)] if item.hsn_code else []
+    if item.brand:
+        specs.insert(0, ("Brand", item.brand))
+    tax_details = [("HSN", item.hsn_code)] if item.hsn_code else []
+    tax_details.append(("GST", f"{item.gst_rate}%"))
+    if item.image_urls or specs:
+        specs += tax_details
+    else:
+        # A custom item has nothing to expand to, so its summary carries the tax details.
+        summary_values = [f"{label} {value}" for label, value in tax_details]
     return ItemView(
         id=item.id,
         name=item.name_snapshot,
         summary=" · ".join(filter(None, [item.model_no_snapshot, *summary_values])),
         note=item.note,
         image_urls=item.image_urls,
-        specs=[("Brand", item.brand), *specs] if item.brand else specs,
-        tax_details=[*hsn_details, ("GST", f"{item.gst_rate}%")],
+        specs=specs,
         qty=item.qty,
         unit_price=item.unit_price,
         discount_pct=item.discount_pct,

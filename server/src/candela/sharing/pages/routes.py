@@ -5,14 +5,14 @@ from flask import jsonify, redirect, request
 from werkzeug import Response
 
 from candela.company.models import Company
-from candela.company.service import get_company
 from candela.errors import NotFoundError
-from candela.sharing.links import find_active_link, find_link, get_link_path
+from candela.sharing.links import find_link, get_link_path
 from candela.sharing.models import ShareLink
 from candela.sharing.pages.assets import get_assets_version, load_assets
 from candela.sharing.pages.card import render_card_image
 from candela.sharing.pages.contact import build_contact
 from candela.sharing.pages.lookbook import LookbookPage, build_lookbook_page
+from candela.sharing.pages.queries import load_link_and_company
 from candela.sharing.pages.quotation import (
     QuotationPage,
     build_quotation_page,
@@ -45,8 +45,7 @@ def add_headers(response: Response) -> Response:
 @blueprint.get("/", defaults={"token": ""})
 @blueprint.get("/<token>")
 def show_page(token: str) -> Response:
-    company = get_company()
-    link = find_link(token)
+    link, company = load_link_and_company(token)
     member = (link.quotation or link).owner if link else None
     page = _build_page(link, company)
     html = render_page(
@@ -64,15 +63,15 @@ def show_page(token: str) -> Response:
 
 @blueprint.get("/<token>/status")
 def get_status(token: str) -> Response:
-    link = find_active_link(token)
-    if link is None or link.quotation is None:
+    link, company = load_link_and_company(token)
+    if link is None or link.revoked_at is not None or link.quotation is None:
         raise NotFoundError()
-    return jsonify(fingerprint=compute_fingerprint(link.quotation, get_company()))
+    return jsonify(fingerprint=compute_fingerprint(link.quotation, company))
 
 
 @blueprint.get("/<token>/card.jpg")
 def get_card_image(token: str) -> Response:
-    page = _build_page(find_link(token), get_company())
+    page = _build_page(*load_link_and_company(token))
     if page is None:
         raise NotFoundError()
     return Response(render_card_image(page.card.tile_urls), mimetype="image/jpeg")

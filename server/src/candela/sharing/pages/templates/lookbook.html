@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% from "macros.html" import brand, company_details, contact_card, icon, spec_list %}
+{% from "macros.html" import brand, company_details, contact_card, icon %}
 
 {% block theme %}dark{% endblock %}
 {% block body_attributes %} data-item-id-field="productId"{% endblock %}
@@ -8,7 +8,7 @@
 <div class="lookbook">
   <header>
     {{ brand(company) }}
-    <h1 class="lookbook-title">{{ page.count_text }},<br>chosen for you</h1>
+    <h1 class="lookbook-title">{{ page.count_text }}, <br>chosen for you</h1>
   </header>
   <main>
     {% for product in page.products %}
@@ -32,7 +32,7 @@
             {% for url in product.image_urls[1:] %}<img src="{{ url }}" alt="{{ product.name }}" loading="lazy">{% endfor %}
           </div>
           {% endif %}
-          {{ spec_list(product.specs) }}
+          {{ product.specs | spec_list }}
           {% if contact.whatsapp_number %}
           <a class="button" href="{{ contact.get_whatsapp_url(product.whatsapp_message) }}">{{ icon("whatsapp") }}Ask about this light</a>
           {% endif %}

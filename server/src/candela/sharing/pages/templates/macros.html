@@ -9,12 +9,6 @@
 </p>
 {%- endmacro %}
 
-{% macro spec_list(specs) -%}
-<dl class="specs">
-  {%- for label, value in specs %}<div><dt>{{ label }}</dt><dd>{{ value }}</dd></div>{% endfor -%}
-</dl>
-{%- endmacro %}
-
 {% macro contact_card(contact, message) -%}
 <section class="contact" aria-label="Contact">
   <span class="avatar" aria-hidden="true">{{ contact.initials }}</span>

@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% from "macros.html" import brand, company_details, contact_card, icon, spec_list %}
+{% from "macros.html" import brand, company_details, contact_card, icon %}
 
 {% block theme %}dark{% endblock %}
 {% block body_attributes %} data-item-id-field="productId"{% endblock %}
@@ -21,7 +21,7 @@
     <div class="product-text">
       <h1>{{ product.name }}</h1>
       <p class="product-summary">{{ product.summary }}</p>
-      {{ spec_list(product.specs) }}
+      {{ product.specs | spec_list }}
       {% if contact.whatsapp_number %}
       <a class="button accent" href="{{ contact.get_whatsapp_url(product.whatsapp_message) }}">{{ icon("whatsapp") }}Ask about this light</a>
       {% endif %}

@@ -1,11 +1,10 @@
-{% from "macros.html" import spec_list %}
 {% for room in page.rooms %}
 <section class="room">
   {% if room.name %}
   <div class="room-heading"><h2>{{ room.name }}</h2><p>{{ room.subtotal | rupees }}</p></div>
   {% endif %}
   {% for item in room.items %}
-  {% set is_expandable = item.image_urls or item.specs %}
+  {% set is_expandable = item.specs %}
   <div class="item" data-tracked-id="{{ item.id }}">
     {% if is_expandable %}<details><summary class="item-row">{% else %}<div class="item-row">{% endif %}
       {% if item.image_urls %}
@@ -31,7 +30,7 @@
         {% for url in item.image_urls %}<img src="{{ url }}" alt="{{ item.name }}" loading="lazy">{% endfor %}
       </div>
       {% endif %}
-      {{ spec_list(item.specs + item.tax_details) }}
+      {{ item.specs | spec_list }}
     </div>
     </details>
     {% else %}

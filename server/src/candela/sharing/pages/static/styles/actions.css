@@ -16,7 +16,7 @@
 }
 .action-bar p {
   display: grid;
-  flex: 1;
+  flex: 999 1 auto;
   line-height: 1.25;
   white-space: nowrap;
 }
@@ -27,6 +27,7 @@
   font-size: clamp(1rem, 5.2vw, 1.3125rem);
 }
 .action-bar .primary {
+  flex: 1 0 auto;
   padding: 0 clamp(16px, 6vw, 40px);
 }
 .status-pill {

@@ -177,6 +177,7 @@
 .unavailable main > p {
   margin-bottom: 12px;
   color: var(--body-text);
+  text-wrap: balance;
 }
 .unavailable-icon .icon {
   width: 56px;

@@ -48,6 +48,7 @@
   .product summary,
   .product details .gallery,
   .closing h2,
+  .lookbook-title br,
   dialog {
     display: none !important;
   }
@@ -149,11 +150,15 @@
   .lookbook {
     padding: 0;
   }
+  .lookbook-title {
+    margin-top: 12px;
+    font-size: 2.25rem;
+  }
   .product {
-    grid-template-columns: 70mm minmax(0, 1fr);
+    grid-template-columns: 58mm minmax(0, 1fr);
     align-items: start;
     gap: 8mm;
-    margin-bottom: 8mm;
+    margin-bottom: 6mm;
   }
   .product-image {
     aspect-ratio: 1;
@@ -164,6 +169,12 @@
     gap: 8px 12px;
     margin-top: 12px;
     padding-top: 12px;
+  }
+  .single .product {
+    grid-template-columns: 90mm minmax(0, 1fr);
+  }
+  .single .product .specs {
+    grid-template-columns: 1fr 1fr;
   }
   .single .gallery img {
     width: 100%;

@@ -8,20 +8,18 @@
   padding: 24px var(--gutter) 20px;
   background: #12100d;
   color: #fff;
+  isolation: isolate;
+  overflow: hidden;
 }
 .hero.plain {
   gap: 56px;
   min-height: 0;
   background: radial-gradient(90% 70% at 80% 0, #6b4e14, #12100d);
 }
-.hero picture,
-.hero picture::after {
+.hero picture {
   position: absolute;
   inset: 0;
-}
-.hero picture::after {
-  content: "";
-  background: linear-gradient(#0c0804b3, #0c080400 24%, #0c080400 48%, #0c0804a6 72%, #0c0804eb);
+  z-index: -2;
 }
 .hero-image {
   width: 100%;
@@ -32,6 +30,23 @@
 .hero .brand,
 .hero-text {
   position: relative;
+}
+/* Each scrim follows its text, so a name of any length is readable on a picture of any brightness. */
+@media screen {
+  .hero:not(.plain) .brand::before,
+  .hero:not(.plain) .hero-text::before {
+    content: "";
+    position: absolute;
+    inset: -48px;
+    z-index: -1;
+  }
+  .hero:not(.plain) .brand::before {
+    background: linear-gradient(#0c0804cc, #0c08048c 50%, #0c080426 80%, #0c080400);
+  }
+  .hero:not(.plain) .hero-text::before {
+    top: -112px;
+    background: linear-gradient(#0c080400, #0c080426 40px, #0c080499 120px, #0c0804f2);
+  }
 }
 .hero h1 {
   font-size: 2.875rem;
