@@ -37,6 +37,7 @@ it.each([
   [401, "unauthorized", [{ kind: "ended", reason: "expired" }]],
   [403, "access_removed", [{ kind: "ended", reason: "disabled" }]],
   [401, "reauthentication_required", []],
+  [401, "token_expired", []],
   [403, "forbidden", []],
 ])("handles %i %s", async (status, code, expectedEvents) => {
   const { session, events } = createSignedInSession();

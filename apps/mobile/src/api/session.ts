@@ -28,10 +28,13 @@ interface SignIn {
   refreshInProgress?: Promise<void>;
 }
 
+// A refreshed token can expire before it is used, if the app is suspended in between.
+const RECOVERABLE_CODES = ["token_expired", "reauthentication_required"];
+
 function getSignOutReason(error: unknown): SignOutReason | null {
   if (!(error instanceof ApiError)) return null;
   if (error.code === "access_removed") return "disabled";
-  return error.status === 401 && error.code !== "reauthentication_required" ? "expired" : null;
+  return error.status === 401 && !RECOVERABLE_CODES.includes(error.code) ? "expired" : null;
 }
 
 export function createTokenSession(
