@@ -28,6 +28,8 @@ def create_app(settings: Settings | None = None) -> Flask:
     app.secret_key = settings.secret_key.get_secret_value()
     init_database(app, settings.database_url)
     init_storage(app, settings)
+    with app.app_context():
+        check_requirements()
     init_tokens(app, settings)
     init_rate_limits(app, settings)
     init_broker(app, settings)
@@ -42,8 +44,6 @@ def create_app(settings: Settings | None = None) -> Flask:
         )
     import_feature_modules("tasks")
     _register_commands(app)
-    with app.app_context():
-        check_requirements()
     return app
 
 

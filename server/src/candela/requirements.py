@@ -8,10 +8,10 @@ from candela.settings import StartupError, get_settings
 
 
 def check_requirements() -> None:
-    _check_database()
     if redis_url := get_settings().redis_url:
         _check_redis(redis_url)
     get_storage().check_access()
+    _check_database()
 
 
 def _check_database() -> None:

@@ -23,6 +23,8 @@ class IsolatedClient(FlaskClient):
         session.commit()
         kwargs.setdefault("buffered", True)
         response = contextvars.Context().run(super().open, *args, **kwargs)
+        # Releases the temporary file in which a large upload was encoded.
+        response.close()
         session.expire_all()
         return response
 

@@ -1,7 +1,6 @@
 """Decodes untrusted image files into upright RGB pixels without metadata."""
 
 import io
-import struct
 from threading import BoundedSemaphore
 from typing import IO, Protocol
 
@@ -13,7 +12,6 @@ from candela.errors import InvalidInputError, TooLargeError
 MAX_IMAGE_BYTES = 25 * 1024 * 1024
 MAX_PIXEL_COUNT = 60_000_000
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP", "HEIF"]
-PIXEL_LIMIT_MESSAGE = "This photo is over the 60 megapixel limit."
 
 register_heif_opener()
 # Pillow only warns up to twice its own limit; `_decode_pixels` enforces MAX_PIXEL_COUNT instead.
@@ -34,7 +32,10 @@ def decode_image(file: IO[bytes] | Readable | bytes, max_side: int) -> Image.Ima
     try:
         with _decoding_semaphore:
             return _decode_pixels(data, max_side)
-    except (OSError, ValueError, SyntaxError, EOFError, RuntimeError, struct.error):
+    except (TooLargeError, MemoryError):
+        raise
+    except Exception:
+        # Pillow's parsers raise many types for damaged data, IndexError and SyntaxError among them.
         raise InvalidInputError(
             "invalid_image", "This file is damaged, or is not a JPEG, PNG, WebP or HEIC photo."
         ) from None
@@ -62,7 +63,7 @@ def _fit_size(size: tuple[int, int], max_side: int) -> tuple[int, int]:
 def _decode_pixels(data: bytes, max_side: int) -> Image.Image:
     source = Image.open(io.BytesIO(data), formats=ACCEPTED_FORMATS)
     if source.width * source.height > MAX_PIXEL_COUNT:
-        raise TooLargeError(PIXEL_LIMIT_MESSAGE)
+        raise TooLargeError("This photo is over the 60 megapixel limit.")
     # A JPEG is decoded directly at a fraction of its size.
     source.draft(None, _fit_size(source.size, max_side))
     source.load()
