@@ -24,7 +24,7 @@ class IsolatedClient(FlaskClient):
         kwargs.setdefault("buffered", True)
         response = contextvars.Context().run(super().open, *args, **kwargs)
         # Releases the temporary file in which a large upload was encoded.
-        response.close()
+        response.request.environ["wsgi.input"].close()
         session.expire_all()
         return response
 
