@@ -1,0 +1,80 @@
+import { CaretUpIcon } from "phosphor-react-native/src/icons/CaretUp";
+import { LinkIcon } from "phosphor-react-native/src/icons/Link";
+import { Pressable, View } from "react-native";
+import { Button } from "@/components/Button";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { useDocumentSelector } from "@/features/sync/hooks/useDocument";
+import { formatRupees } from "@/lib/money";
+import { useEditedContent, useHasWorkingCopy } from "../../hooks/useEditedContent";
+import { useEditor } from "../../hooks/useEditor";
+import { getSaveLabel } from "../../hooks/useEditorChecks";
+import { useEditorCommands } from "../../hooks/useEditorCommands";
+import { calculateTotals } from "../../lib/totals";
+
+const TOTAL_CAPTION = (
+  <View className="flex-row items-center gap-1">
+    <Text variant="footnote" tone="secondary">
+      Total with GST
+    </Text>
+    <Icon source={CaretUpIcon} size={12} tone="secondary" weight="bold" />
+  </View>
+);
+
+function GrandTotal() {
+  const { quotationId, openSheet } = useEditor();
+  const items = useEditedContent(quotationId, (content) => content.items);
+  const quoteDiscountPct = useEditedContent(quotationId, (content) => content.quoteDiscountPct);
+  const total = formatRupees(calculateTotals(items, quoteDiscountPct).grandTotal);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Total with GST, ${total}`}
+      onPress={() => openSheet({ kind: "totals" })}
+      className="min-h-11 grow-[999] justify-center active:opacity-60"
+    >
+      {TOTAL_CAPTION}
+      <Text variant="heading" tabular>
+        {total}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function EditorFooter() {
+  const { quotationId, isReordering, setIsReordering } = useEditor();
+  const commands = useEditorCommands();
+  const hasWorkingCopy = useHasWorkingCopy(quotationId);
+  const hasLink = useDocumentSelector("quotations", quotationId, (quotation) =>
+    Boolean(quotation?.shareToken),
+  );
+
+  if (isReordering) {
+    return <Button label="Done reordering" onPress={() => setIsReordering(false)} />;
+  }
+  if (hasWorkingCopy) {
+    return (
+      <>
+        <View className="flex-row flex-wrap items-center gap-2">
+          <GrandTotal />
+          <Button
+            label="Discard"
+            variant="secondary"
+            size="small"
+            onPress={commands.discardChanges}
+          />
+        </View>
+        <Button label={getSaveLabel(hasLink)} onPress={commands.saveChanges} />
+      </>
+    );
+  }
+  // The buttons wrap to their own line beside a long total or with large text.
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <GrandTotal />
+      <View className="grow flex-row gap-2">
+        <Button label="Share link" icon={LinkIcon} className="grow" onPress={commands.shareLink} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { router } from "expo-router";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { ScanIcon } from "phosphor-react-native/src/icons/Scan";
+import { WrenchIcon } from "phosphor-react-native/src/icons/Wrench";
+import { View } from "react-native";
+import { Button } from "@/components/Button";
+import { RowGroup } from "@/components/Card";
+import { Row } from "@/components/Row";
+import { formatCalendarDate } from "@/lib/dates";
+import { useEditedContent } from "../../hooks/useEditedContent";
+import { useEditor } from "../../hooks/useEditor";
+import { EditorTotals } from "./EditorTotals";
+
+const TERMS_PREVIEW_LENGTH = 60;
+
+function getTermsPreview(terms: string): string {
+  const text = terms.replace(/\s+/g, " ");
+  return text.length > TERMS_PREVIEW_LENGTH ? `${text.slice(0, TERMS_PREVIEW_LENGTH)}…` : text;
+}
+
+function AddButtons() {
+  const { quotationId, openSheet } = useEditor();
+  const buttonProps = { variant: "secondary", size: "small", className: "grow" } as const;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        {...buttonProps}
+        label="Add item"
+        icon={PlusIcon}
+        onPress={() => openSheet({ kind: "products" })}
+      />
+      <Button
+        {...buttonProps}
+        label="Custom"
+        accessibilityLabel="Custom item"
+        icon={WrenchIcon}
+        onPress={() => openSheet({ kind: "customItem" })}
+      />
+      <Button
+        {...buttonProps}
+        label="Scan BOQ"
+        icon={ScanIcon}
+        onPress={() => router.navigate(`/boq/${quotationId}`)}
+      />
+    </View>
+  );
+}
+
+function QuoteSettings() {
+  const { quotationId, openSheet } = useEditor();
+  const discountPct = useEditedContent(quotationId, (content) => content.quoteDiscountPct);
+  const validUntil = useEditedContent(quotationId, (content) => content.validUntil);
+  const terms = useEditedContent(quotationId, (content) => content.terms);
+  return (
+    <RowGroup>
+      <Row
+        title="Quote discount"
+        value={discountPct > 0 ? `${discountPct}%` : "None"}
+        hasChevron
+        onPress={() => openSheet({ kind: "discount" })}
+      />
+      <Row
+        title="Valid until"
+        value={formatCalendarDate(validUntil)}
+        hasChevron
+        onPress={() => openSheet({ kind: "validity" })}
+      />
+      <Row
+        title="Terms"
+        description={getTermsPreview(terms)}
+        value={terms === "" ? "None" : undefined}
+        hasChevron
+        onPress={() => openSheet({ kind: "terms" })}
+      />
+    </RowGroup>
+  );
+}
+
+export function EditorListFooter() {
+  const hasItems = useEditedContent(useEditor().quotationId, ({ items }) => items.length > 0);
+  return (
+    <View className="gap-3 pt-3">
+      <AddButtons />
+      <QuoteSettings />
+      {hasItems && <EditorTotals />}
+    </View>
+  );
+}
