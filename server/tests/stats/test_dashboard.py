@@ -6,6 +6,7 @@ from pathlib import Path
 import pytest
 
 from candela.company.service import get_company
+from candela.stats.service import refresh_rankings
 from tests.builders import build_item, create_product, create_quotation, create_user, save_row
 from tests.engagement.builders import ClientPage, create_lookbook_link
 
@@ -141,3 +142,23 @@ def test_most_viewed_ranks_catalog_products_by_time(client, member, get_dashboar
     ranking = get_dashboard()["mostViewed"]
 
     assert [(row["name"], row["value"]) for row in ranking] == [("Orbit", 30), ("Halo", 5)]
+
+
+@pytest.mark.parametrize(
+    ("min_stored_count", "elapsed_minutes", "expected_count"),
+    [(1, 4, 1), (1, 6, 2), (1000, 0, 2)],
+    ids=["recently stored", "worker stopped", "few quotations"],
+)
+def test_stored_ranking_is_used_only_while_recent_and_for_a_large_period(
+    member, get_dashboard, monkeypatch, min_stored_count, elapsed_minutes, expected_count
+):
+    monkeypatch.setattr("candela.stats.rankings.MIN_STORED_QUOTATION_COUNT", min_stored_count)
+    product = create_product()
+    create_quotation(member, [build_item(product)], state="sent", created_at=NOW)
+    refresh_rankings(NOW - timedelta(minutes=2))
+    refresh_rankings(NOW)
+    create_quotation(member, [build_item(product)], state="sent", created_at=NOW)
+
+    dashboard = get_dashboard("year", NOW + timedelta(minutes=elapsed_minutes))
+
+    assert [row["value"] for row in dashboard["mostQuoted"]] == [expected_count]

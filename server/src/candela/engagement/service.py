@@ -7,7 +7,12 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.orm import joinedload
 
 from candela.database import session
-from candela.engagement.insights import find_follow_up, get_follow_up_sort_key, list_insights
+from candela.engagement.insights import (
+    FOLLOW_UP_DURATIONS,
+    find_follow_up,
+    get_follow_up_sort_key,
+    list_insights,
+)
 from candela.engagement.models import Visit
 from candela.engagement.responses import get_latest_response
 from candela.engagement.schemas import Engagement, EngagementVisit, FollowUp
@@ -80,9 +85,10 @@ def list_follow_ups(owner_id: UUID) -> list[FollowUp]:
         .order_by(last_activity_at.desc())
         .limit(MAX_FOLLOW_UP_CANDIDATE_COUNT)
     ).all()
+    summaries = load_summaries(quotations, item_max_age=FOLLOW_UP_DURATIONS["topItem"])
     follow_ups = [
         FollowUp(quotation_id=quotation.id, contact=summary.contact, insight=insight)
-        for quotation, summary in zip(quotations, load_summaries(quotations), strict=True)
+        for quotation, summary in zip(quotations, summaries, strict=True)
         if summary.contact and (insight := find_follow_up(summary.facts))
     ]
     return sorted(follow_ups, key=lambda follow_up: get_follow_up_sort_key(follow_up.insight))

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime, time
+from datetime import datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -107,12 +107,24 @@ class QuotationSummary:
     contact: ClientContact | None
 
 
-def load_summaries(quotations: Sequence[Quotation]) -> list[QuotationSummary]:
-    """Return one summary for each of `quotations`, in the same order."""
+def load_summaries(
+    quotations: Sequence[Quotation], item_max_age: timedelta | None = None
+) -> list[QuotationSummary]:
+    """Return one summary for each of `quotations`, in the same order.
+
+    A quotation that was not opened within `item_max_age` gets no items, which are the slow part.
+    """
     now = get_current_time().astimezone(ZoneInfo(get_company().time_zone))
     quotation_ids = [quotation.id for quotation in quotations]
     visits = load_visit_summaries(quotation_ids, now)
-    items = load_items(quotation_ids)
+    items = load_items(
+        [
+            quotation.id
+            for quotation in quotations
+            if item_max_age is None
+            or (quotation.last_opened_at and now - quotation.last_opened_at <= item_max_age)
+        ]
+    )
     links = {
         link.quotation_id: link
         for link in session.scalars(ACTIVE_LINKS, {"quotation_ids": quotation_ids})

@@ -2,17 +2,17 @@
 
 from datetime import date, datetime, time
 from decimal import Decimal
-from typing import Any
+from typing import Any, get_args
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, func, select, text
 
 from candela.company.service import get_company
 from candela.database import session
 from candela.engagement.summaries import PIPELINE_STATES
 from candela.quotations.models import Quotation
 from candela.stats.periods import Period, PeriodName, get_period
-from candela.stats.rankings import list_most_quoted, list_most_viewed
+from candela.stats.rankings import get_ranking, store_rankings
 from candela.stats.schemas import (
     Dashboard,
     DashboardBucket,
@@ -36,9 +36,18 @@ def get_dashboard(period_name: PeriodName, now: datetime) -> Dashboard:
         bucket_unit=period.bucket_unit,
         buckets=list_buckets(period, time_zone),
         members=members,
-        most_quoted=list_most_quoted(start),
-        most_viewed=list_most_viewed(start),
+        most_quoted=get_ranking("quoted", period_name, start, now),
+        most_viewed=get_ranking("viewed", period_name, start, now),
     )
+
+
+def refresh_rankings(now: datetime) -> None:
+    # Every worker runs this. The lock orders them and does not block readers.
+    session.execute(text("LOCK TABLE stored_rankings IN EXCLUSIVE MODE"))
+    time_zone = ZoneInfo(get_company().time_zone)
+    for period_name in get_args(PeriodName):
+        period = get_period(period_name, now.astimezone(time_zone).date())
+        store_rankings(period_name, get_day_start(period.start, time_zone), now)
 
 
 def get_day_start(day: date, time_zone: ZoneInfo) -> datetime:
