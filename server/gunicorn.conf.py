@@ -1,5 +1,6 @@
 """The production web server: `gunicorn`, run from this directory."""
 
+import gc
 import os
 
 from candela.settings import load_settings
@@ -16,3 +17,10 @@ keepalive = 75
 worker_connections = 2000
 # Its default path is shared by every gunicorn of the same user.
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    # A large reply allocates enough objects to trigger several full collections. These two calls
+    # keep the imported modules out of them and make them rarer.
+    gc.freeze()
+    gc.set_threshold(20_000)

@@ -7,6 +7,7 @@ from flask import current_app
 from pydantic import (
     AfterValidator,
     Field,
+    FilePath,
     SecretStr,
     ValidationError,
     field_validator,
@@ -51,7 +52,8 @@ class Settings(BaseSettings):
     s3_region: str = "us-east-1"
     s3_access_key_id: str | None = None
     s3_secret_access_key: SecretStr | None = None
-    scan_model_path: Path | None = None
+    scan_model_path: FilePath | None = Field(default=None, description="an existing ONNX file")
+    scan_min_score: float = Field(default=0.45, ge=0, le=1, description="a number from 0 to 1")
     mail_server: str | None = None
     mail_port: int = Field(default=587, ge=1, le=65535, description="a TCP port")
     mail_use_tls: bool = Field(default=True, description="true or false")

@@ -1,8 +1,12 @@
 """The background worker: `python -m candela.worker [Celery worker options]`."""
 
 import sys
+import time
 from threading import Event
+from typing import Any
 from uuid import UUID
+
+from celery.bootsteps import StartStopStep
 
 from candela.app import create_app
 from candela.jobs.broker import RUN_JOB_TASK, get_celery
@@ -13,6 +17,15 @@ from candela.settings import get_settings
 
 # Threads need no fork and share one copy of each model.
 DEFAULT_OPTIONS = ["--pool", "threads", "--concurrency", "2", "--loglevel", "WARNING"]
+RECONNECT_DELAY_SECONDS = 2
+
+
+class ReconnectDelay(StartStopStep):
+    """Spaces out reconnections, which the PostgreSQL transport otherwise attempts in a loop."""
+
+    def start(self, parent: Any) -> None:
+        if parent.restart_count > 0:
+            time.sleep(RECONNECT_DELAY_SECONDS)
 
 
 def run_worker(options: list[str]) -> None:
@@ -26,6 +39,7 @@ def run_worker(options: list[str]) -> None:
         with app.app_context():
             run_job(model_name, UUID(job_id))
 
+    celery.steps["consumer"].add(ReconnectDelay)
     stopped = Event()
     for task in [recovery, *periodic_tasks]:
         start_periodic_task(app, task, stopped)

@@ -32,6 +32,7 @@ def test_urls_are_normalized(valid_environment):
         ("SECRET_KEY", "", "SECRET_KEY"),
         ("SECRET_KEY", "short", "SECRET_KEY"),
         ("PUBLIC_URL", "quotes.example.com", "PUBLIC_URL"),
+        ("SCAN_MODEL_PATH", "missing.onnx", "SCAN_MODEL_PATH"),
         ("MAIL_PORT", "smtp", "MAIL_PORT"),
         ("MAIL_SERVER", "127.0.0.1", "MAIL_DEFAULT_SENDER"),
         ("S3_BUCKET", "candela", "S3_ACCESS_KEY_ID"),

@@ -103,11 +103,8 @@ class DocumentWriter(ABC, Generic[Row, Input]):
     def _has_same_content(self, stored: Row) -> bool:
         # Compared as JSON text, because the order of a mapping's keys is content too.
         fields = set(self.content_schema.model_fields)
-        incoming_content = self.content_schema.model_validate(
-            self.incoming.model_dump(include=fields)
-        )
         stored_content = self.content_schema.model_validate(stored)
-        return incoming_content.model_dump_json() == stored_content.model_dump_json()
+        return self.incoming.model_dump_json(include=fields) == stored_content.model_dump_json()
 
     def _is_unedited_copy(self) -> bool:
         """Report whether the incoming content is an earlier stored version, sent back unchanged."""
