@@ -126,6 +126,25 @@ describe("startMediaSync", () => {
     expect(files.listNames()).toEqual(["render.thumbnail.jpg", "render.medium.jpg"]);
   });
 
+  it("gives up on a stalled download for a data URI after 15 seconds", async () => {
+    const { files, library } = await startLibrary({});
+    files.downloadFile.mockReturnValue(new Promise(() => undefined));
+
+    const dataUri = library.getDataUri(getUrl("a"), "medium");
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(await dataUri).toBeNull();
+  });
+
+  it("starts no download for a data URI while offline", async () => {
+    const { app, files, library } = await startLibrary({});
+    app.api.setOnline(false);
+    await syncAndWait(app);
+
+    expect(await library.getDataUri(getUrl("a"), "medium")).toBeNull();
+    expect(files.downloadFile).not.toHaveBeenCalled();
+  });
+
   it("tries failed downloads again after a minute", async () => {
     const files = createFiles();
     files.downloadFile.mockRejectedValueOnce(new Error("Timeout"));

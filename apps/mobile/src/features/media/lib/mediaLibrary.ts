@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import type { Api } from "@/api/api";
+import { TIMEOUT_MS } from "@/api/transport";
 import type { Files } from "@/device/types";
 import {
   getFileName,
@@ -23,6 +24,17 @@ export interface MediaProgress {
   errorMessage: string | null;
 }
 
+/** Resolves when `download` settles, or after `TIMEOUT_MS`. The platform's timeout is longer. */
+function waitForDownload(download: Promise<void>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, TIMEOUT_MS);
+    void Promise.allSettled([download]).then(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+}
+
 /** The images that are kept in the app's own storage, which the system never clears. */
 export class MediaLibrary {
   readonly progress = createStore<MediaProgress>(() => ({
@@ -33,6 +45,7 @@ export class MediaLibrary {
   private readonly downloadByFileName = new Map<string, Promise<void>>();
   private readonly failedFileNames = new Set<string>();
   private runId = 0;
+  private isPaused = false;
 
   private constructor(
     private readonly api: Pick<Api, "resolveUrl">,
@@ -71,7 +84,7 @@ export class MediaLibrary {
    */
   async getDataUri(url: string, size: MediaSize): Promise<string | null> {
     const mediaKey = getMediaKey(url);
-    if (mediaKey) await this.downloadImage({ mediaKey, size }).catch(() => undefined);
+    if (mediaKey && !this.isPaused) await waitForDownload(this.downloadImage({ mediaKey, size }));
     const uri = this.getStoredUri(url, size);
     const base64 = uri && (await this.files.readBase64(uri).catch(() => null));
     return base64 && `data:image/jpeg;base64,${base64}`;
@@ -90,6 +103,7 @@ export class MediaLibrary {
   /** Downloads the missing `images`. Replaces any earlier run, and never rejects. */
   async downloadImages(images: readonly MediaImageId[]): Promise<void> {
     const runId = ++this.runId;
+    this.isPaused = false;
     const hasFailed = (image: MediaImageId): number =>
       Number(this.failedFileNames.has(getFileName(image)));
     // Images that failed before go last, so that they cannot block the rest.
@@ -128,8 +142,10 @@ export class MediaLibrary {
     this.progress.setState({ downloadedCount, errorMessage });
   }
 
-  stopDownloads(): void {
+  /** Starts no download until the next `downloadImages`. */
+  pauseDownloads(): void {
     this.runId += 1;
+    this.isPaused = true;
   }
 
   /** Deletes the files of all images except those in `usedKeys`. */

@@ -36,7 +36,7 @@ export function startMediaSync(
     const { images, usedKeys } = createMediaPlan({ company, products, quotations });
     if (isCatalogComplete) void library.pruneImages(usedKeys);
     if (!isOnline) {
-      library.stopDownloads();
+      library.pauseDownloads();
       library.measureProgress(images);
       return;
     }
@@ -51,7 +51,7 @@ export function startMediaSync(
   function stopMediaSync(): void {
     for (const unsubscribe of subscriptions) unsubscribe();
     clearTimeout(timer);
-    library.stopDownloads();
+    library.pauseDownloads();
   }
 
   const subscriptions = [

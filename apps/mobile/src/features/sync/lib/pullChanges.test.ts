@@ -1,5 +1,5 @@
 import { createFakeBackend } from "@dev/fake-api/backend";
-import { buildCustomer, buildProduct, buildQuotation } from "@dev/fake-api/builders";
+import { buildCustomer, buildProduct, buildQuotation, OTHER_MEMBER } from "@dev/fake-api/builders";
 import {
   createBackendWithQuotation,
   getQuantity,
@@ -7,6 +7,15 @@ import {
   setState,
   startSyncedApp,
 } from "@dev/headless/fakeApps";
+
+function transferQuotation(backend, id) {
+  const quotation = backend.getDocument("quotations", id);
+  const { revision } = backend.storeDocument("quotations", {
+    ...quotation,
+    ownerId: OTHER_MEMBER.id,
+  });
+  backend.removals.push({ ownerId: quotation.ownerId, type: "quotations", id, revision });
+}
 
 describe("pulling changes", () => {
   it("removes a deleted product, also after a restart", async () => {
@@ -35,17 +44,23 @@ describe("pulling changes", () => {
   it("drops a quotation that was transferred to a colleague", async () => {
     const { backend, id } = createBackendWithQuotation();
     const app = await startSyncedApp(backend);
-    backend.announceChange();
-    backend.removals.push({
-      ownerId: app.user.id,
-      type: "quotations",
-      id,
-      revision: backend.revision,
-    });
+    transferQuotation(backend, id);
 
     await app.workspace.syncNow();
 
     expect(app.workspace.getDocuments("quotations")).toEqual([]);
+  });
+
+  it("keeps an unsent edit of a transferred quotation as a rejected write", async () => {
+    const { backend, id } = createBackendWithQuotation();
+    const app = await startSyncedApp(backend);
+    await setQuantity(app, id, 6);
+    transferQuotation(backend, id);
+
+    await app.workspace.syncNow();
+
+    expect(getQuantity(app, id)).toBe(6);
+    expect(app.workspace.getSyncStatus().issues).toMatchObject([{ kind: "rejected" }]);
   });
 });
 

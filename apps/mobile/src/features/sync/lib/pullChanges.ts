@@ -85,12 +85,12 @@ export class Puller {
     const { store } = this.context;
     const { serverCopies, company } = store.tables;
 
-    // First, because a document that was transferred away and back is in both lists.
+    // First, because a document that was transferred away and back is in both lists. An unsent
+    // edit of a removed document stays: the server refuses it, and sync status shows it.
     for (const { type, id } of page.removed) {
       const key = getDocumentKey(type, id);
       changedKeys.add(key);
       this.resync?.unseenCopies.delete(key);
-      await store.queue.removeWrites(store.queue.getWrites(key));
       await serverCopies.removeRecords([key]);
     }
 
