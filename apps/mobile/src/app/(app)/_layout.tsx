@@ -1,4 +1,5 @@
 import { useSession } from "@/features/auth/hooks/useSession";
+import { EngagementToasts } from "@/features/engagement/components/EngagementToasts";
 import { SignedInNavigator } from "@/features/shell/components/SignedInNavigator";
 import { SignedInProviders } from "@/features/shell/components/SignedInProviders";
 
@@ -13,6 +14,7 @@ export default function SignedInLayout() {
   return (
     <SignedInProviders key={user.id} userId={user.id}>
       <SignedInNavigator />
+      <EngagementToasts />
     </SignedInProviders>
   );
 }

@@ -57,11 +57,14 @@ export function useBasket() {
     showToast({ message: "Removed from basket", actions: [{ label: "Undo", onPress: undo }] });
   }
 
-  async function clearBasket(): Promise<void> {
+  async function clearBasket({
+    message = "Basket cleared",
+    undoLabel = "Undo",
+  } = {}): Promise<void> {
     const clearedIds = getProductIds();
     await updateProductIds(() => []);
     const undo = () => updateProductIds((ids) => [...clearedIds, ...ids]);
-    showToast({ message: "Basket cleared", actions: [{ label: "Undo", onPress: undo }] });
+    showToast({ message, actions: [{ label: undoLabel, onPress: undo }] });
   }
 
   return { addProduct, removeProduct, clearBasket };

@@ -1,0 +1,3 @@
+import { BasketScreen } from "@/features/basket/components/BasketScreen";
+
+export default BasketScreen;
