@@ -8,7 +8,6 @@ export function useQuotationLink(quotationId: string) {
   const api = useApi();
   const workspace = useWorkspace();
   const { data, error, mutate } = useMutation({
-    networkMode: "always",
     async mutationFn(id: string) {
       // The client must never open an older version than the member sees.
       await workspace.flushDocument("quotations", id);
