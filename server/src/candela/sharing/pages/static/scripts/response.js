@@ -9,6 +9,8 @@ const MESSAGES_BY_ERROR_CODE = {
   version_outdated:
     "This quotation has just been updated. Please look at the latest version first.",
   quotation_closed: "This quotation can no longer be accepted. Please contact us for a fresh one.",
+  not_found: "This link has been turned off. Please contact us for a new one.",
+  rate_limited: "We have your earlier replies. Please try again later, or give us a call.",
 };
 const FAILURE_MESSAGE = "That didn’t go through. Please check your connection and try again.";
 
