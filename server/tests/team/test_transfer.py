@@ -48,6 +48,7 @@ def test_closed_quotation_keeps_a_customer_of_its_own_owner(transfer, former_mem
 
     assert customer.owner_id == member.id
     assert (won.customer.name, won.customer.owner_id) == ("Shared Client", former_member.id)
+    assert won.version == 1
 
 
 def test_former_owners_phone_is_told_to_drop_them(transfer, former_member, member, sign_in):

@@ -45,7 +45,10 @@ def transfer_open_quotations(from_user_id: UUID, to_user_id: UUID) -> TransferRe
 
 
 def _detach_customers(remaining_quotations: list[Quotation], customers: set[Customer]) -> None:
-    """Give quotations that stay behind a copy of each customer that moves."""
+    """Give quotations that stay behind a copy of each customer that moves.
+
+    Their version is kept, because the client's response refers to it and the content is the same.
+    """
     copies: dict[Customer, Customer] = {}
     for quotation in remaining_quotations:
         customer = quotation.customer
@@ -54,7 +57,6 @@ def _detach_customers(remaining_quotations: list[Quotation], customers: set[Cust
         if customer not in copies:
             copies[customer] = _copy_customer(customer)
         quotation.customer = copies[customer]
-        quotation.version += 1
         mark_changed(quotation)
 
 
