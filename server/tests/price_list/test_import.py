@@ -193,6 +193,10 @@ def test_unusable_settings_are_refused(send_list, overrides):
     assert (response.status_code, response.json["code"]) == (422, "invalid_price_list")
 
 
+def test_sheet_with_only_headings_is_refused(send_list):
+    assert "no products" in send_list("preview", "Model,Price").json["message"]
+
+
 def test_member_cannot_upload(member_client):
     assert upload_file(member_client, "Model,Price\nA,5").status_code == 403
 

@@ -19,6 +19,7 @@ from candela.rupees import format_rupees
         ("950 INR", "950"),
         ("? 950", "950"),
         ("1 250", "1250"),
+        ("₨ ９５０．５０", "950.50"),
         ("847.4576271", "847.46"),
         (847.455, "847.46"),
         (1250.0, "1250"),
@@ -30,7 +31,7 @@ def test_price_is_read_as_suppliers_write_it(cell, expected):
 
 @pytest.mark.parametrize(
     "cell",
-    ["On request", "1.250", "12,50", "1.250,50", "950-1200", "$12", "-5", "0", -5.0, 1e7, "1e3"],
+    ["On request", "1.250", "12,50", "1.250,50", "950-1200", "$12", "-5", "0", -5.0, 1e7, "1.23E+05"],
 )
 def test_ambiguous_or_impossible_price_is_an_error(cell):
     with pytest.raises(values.CellError):

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import unicodedata
 import warnings
 import zipfile
 from collections.abc import Iterable, Iterator
@@ -160,7 +161,7 @@ def _read_cell(cell: WorkbookCell | MergedCell) -> Cell:
 def _clean_text(text: str) -> str:
     if not text.isprintable():
         text = " ".join(text.split()).translate(INVISIBLE_CHARACTERS)
-    return " ".join(text.split())
+    return unicodedata.normalize("NFC", " ".join(text.split()))
 
 
 def _collect_rows(cell_rows: Iterable[list[Cell]], max_row_count: int) -> list[Row]:

@@ -36,6 +36,8 @@ class MappedColumn(NamedTuple):
 
 def parse_rows(sheet: Sheet, fields: list[ColumnField | None]) -> list[ParsedRow]:
     table = find_table(sheet)
+    if not table.rows:
+        raise PriceListError("This sheet has headings but no products.")
     if len(table.rows) > MAX_PRODUCT_ROW_COUNT:
         raise PriceListError(TOO_MANY_ROWS_MESSAGE)
     columns = _map_columns(table, fields)

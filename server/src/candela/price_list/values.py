@@ -1,6 +1,7 @@
 """Conversion of one cell to a product field's value."""
 
 import re
+import unicodedata
 from decimal import ROUND_HALF_UP, Decimal
 from typing import get_args
 
@@ -12,11 +13,12 @@ MAX_PRICE = Decimal("9999999.99")
 
 PLACEHOLDERS = frozenset({"", "-", "--", "–", "—", "na", "n/a", "n.a.", "nil"})
 SPREADSHEET_ERROR_PATTERN = re.compile(r"#(N/A|REF!|VALUE!|DIV/0!|NAME\?|NUM!|NULL!|#+)")
+EXPONENT_PATTERN = re.compile(r"\d(\.\d+)?[eE]\+\d+")
 # A spreadsheet turns codes such as 1-2 and 8901234567890 into these, and the original is lost.
-CONVERTED_CODE_PATTERN = re.compile(r"(19|20)\d\d-[01]\d-[0-3]\d|\d(\.\d+)?[eE]\+\d+")
+CONVERTED_CODE_PATTERN = re.compile(rf"(19|20)\d\d-[01]\d-[0-3]\d|{EXPONENT_PATTERN.pattern}")
 
 # "?" is what remains of "₹" in a CSV file that Excel saved in a Windows code page.
-_CURRENCY = r"(?:₹|₨|rs\.?|inr|\?)"
+_CURRENCY = r"(?:₹|rs\.?|inr|\?)"
 PRICE_PATTERN = re.compile(
     rf"(?:{_CURRENCY} ?)?"
     r"(?P<whole>\d+|[1-9]\d{0,2}(?:[, ]\d{2,3})*[, ]\d{3})(?:\.(?P<fraction>\d+))?"
@@ -66,8 +68,10 @@ def parse_price(cell: Cell) -> Decimal:
 
 
 def _parse_amount(text: str) -> Decimal:
-    match = PRICE_PATTERN.fullmatch(text)
+    match = PRICE_PATTERN.fullmatch(unicodedata.normalize("NFKC", text))
     if match is None:
+        if EXPONENT_PATTERN.fullmatch(text):
+            raise CellError("may have been rounded. Format the column as Number and save again")
         if re.search(r"\d,\d\d?(?![\d,])", text):
             raise CellError("has a comma before the paise. Write it like 1,250.50")
         raise CellError("is not a price")
