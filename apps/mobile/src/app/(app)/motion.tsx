@@ -1,0 +1,3 @@
+import { MotionScreen } from "@/features/motion/components/MotionScreen";
+
+export default MotionScreen;
