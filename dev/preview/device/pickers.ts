@@ -19,7 +19,10 @@ async function encodePhoto(blob: Blob, maxSide: number, crop?: CropRectangle): P
   const width = Math.round(bitmap.width * scale);
   const height = Math.round(bitmap.height * scale);
   const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext("2d")?.drawImage(bitmap, 0, 0, width, height);
+  const context = canvas.getContext("2d") as OffscreenCanvasRenderingContext2D;
+  context.fillStyle = "white";
+  context.fillRect(0, 0, width, height);
+  context.drawImage(bitmap, 0, 0, width, height);
   const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: 0.85 });
   return { uri: URL.createObjectURL(jpeg), name: "photo.jpg", mimeType: jpeg.type, width, height };
 }

@@ -5,18 +5,21 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 import { Asset, requestPermissionsAsync } from "expo-media-library";
-import type { LocalPhoto, Photos } from "@/device/types";
+import type { LocalPhoto, PhotoOptions, Photos } from "@/device/types";
 
 const JPEG_QUALITY = 0.85;
 
-async function saveJpeg(context: ImageManipulatorContext): Promise<LocalPhoto> {
+async function savePhoto(
+  context: ImageManipulatorContext,
+  format = SaveFormat.JPEG,
+): Promise<LocalPhoto> {
   const image = await context.renderAsync();
   try {
     const { uri, width, height } = await image.saveAsync({
-      format: SaveFormat.JPEG,
+      format,
       compress: JPEG_QUALITY,
     });
-    return { uri, width, height, name: "photo.jpg", mimeType: "image/jpeg" };
+    return { uri, width, height, name: `photo.${format}`, mimeType: `image/${format}` };
   } finally {
     image.release();
     context.release();
@@ -24,7 +27,8 @@ async function saveJpeg(context: ImageManipulatorContext): Promise<LocalPhoto> {
 }
 
 /** Re-encodes the image at `uri`: picks can be HEIC, and they keep their EXIF data. */
-async function convertPhoto(uri: string, maxSide: number): Promise<LocalPhoto> {
+async function convertPhoto(uri: string, options: PhotoOptions): Promise<LocalPhoto> {
+  const { maxSide, keepsTransparency } = options;
   const context = ImageManipulator.manipulate(uri);
   // The decoded image has the upright size, which the picker does not always report.
   const original = await context.renderAsync();
@@ -33,25 +37,25 @@ async function convertPhoto(uri: string, maxSide: number): Promise<LocalPhoto> {
     context.resize(width > height ? { width: maxSide } : { height: maxSide });
   }
   try {
-    return await saveJpeg(context);
+    return await savePhoto(context, keepsTransparency ? SaveFormat.PNG : SaveFormat.JPEG);
   } finally {
     original.release();
   }
 }
 
 export const photos: Photos = {
-  async takePhoto({ maxSide }) {
+  async takePhoto(options) {
     if (!(await requestCameraPermissionsAsync()).granted) {
       return { status: "denied" };
     }
     const asset = (await launchCameraAsync({ mediaTypes: ["images"] })).assets?.[0];
     return asset
-      ? { status: "picked", value: await convertPhoto(asset.uri, maxSide) }
+      ? { status: "picked", value: await convertPhoto(asset.uri, options) }
       : { status: "cancelled" };
   },
 
   // The system picker runs outside the app, so it needs no permission.
-  async pickPhotos({ maxSide, maxCount }) {
+  async pickPhotos({ maxCount, ...options }) {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: ["images"],
       allowsMultipleSelection: maxCount > 1,
@@ -64,12 +68,13 @@ export const photos: Photos = {
     // One at a time: a decoded 50-megapixel photo takes 200 MB.
     const value: LocalPhoto[] = [];
     for (const asset of assets.slice(0, maxCount)) {
-      value.push(await convertPhoto(asset.uri, maxSide));
+      value.push(await convertPhoto(asset.uri, options));
     }
     return { status: "picked", value };
   },
 
-  cropPhoto: (photo, rectangle) => saveJpeg(ImageManipulator.manipulate(photo.uri).crop(rectangle)),
+  cropPhoto: (photo, rectangle) =>
+    savePhoto(ImageManipulator.manipulate(photo.uri).crop(rectangle)),
 
   async saveVideo(uri) {
     const isWriteOnly = true;

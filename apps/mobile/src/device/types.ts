@@ -66,7 +66,7 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
 export type PickResult<Value> =
   { status: "picked"; value: Value } | { status: "cancelled" } | { status: "denied" };
 
-/** An upright JPEG without metadata. */
+/** An upright image without metadata. */
 export interface LocalPhoto extends LocalFile {
   width: number;
   height: number;
@@ -75,6 +75,8 @@ export interface LocalPhoto extends LocalFile {
 export interface PhotoOptions {
   /** The longest side of the result, in pixels. */
   maxSide: number;
+  /** Gives a PNG, because a JPEG turns a transparent background black. */
+  keepsTransparency?: boolean;
 }
 
 export interface CropRectangle {

@@ -9,7 +9,7 @@ import { FormField } from "@/components/FormField";
 import { useSession } from "@/features/auth/hooks/useSession";
 
 const signInSchema = z.object({
-  email: z.string().trim().pipe(z.email("Enter your work email")),
+  email: z.string().trim().includes("@", "Enter your work email"),
   password: z.string().min(1, "Enter your password"),
 });
 

@@ -6,12 +6,12 @@ import { hideToast } from "@/components/overlay/toasts";
 import { ScreenNoticeContext } from "@/components/screen/contexts";
 import { useSession } from "@/features/auth/hooks/useSession";
 import { MediaLibraryProvider } from "@/features/media/components/MediaLibraryProvider";
-import { OfflineBanner } from "@/features/shell/components/OfflineBanner";
+import { SyncNotice } from "@/features/shell/components/SyncNotice";
 import { useRefetchOnReconnect } from "@/features/shell/hooks/useRefetchOnReconnect";
 import { WorkspaceProvider } from "@/features/sync/components/WorkspaceProvider";
 
 const BLANK_SCREEN = <View className="flex-1 bg-background" />;
-const OFFLINE_BANNER = <OfflineBanner />;
+const SYNC_NOTICE = <SyncNotice />;
 
 function createQueryClient(): QueryClient {
   // A request fails at once when offline, so that its screen can say "Needs connection".
@@ -47,7 +47,7 @@ export function SignedInProviders({ userId, children }: { userId: string; childr
       <WorkspaceProvider userId={userId} onUser={updateUser} fallback={BLANK_SCREEN}>
         <MediaLibraryProvider fallback={BLANK_SCREEN}>
           <QueryRefetcher />
-          <ScreenNoticeContext value={OFFLINE_BANNER}>{children}</ScreenNoticeContext>
+          <ScreenNoticeContext value={SYNC_NOTICE}>{children}</ScreenNoticeContext>
         </MediaLibraryProvider>
       </WorkspaceProvider>
     </QueryClientProvider>

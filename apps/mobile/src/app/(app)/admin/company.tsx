@@ -1,0 +1,3 @@
+import { CompanyScreen } from "@/features/company/components/CompanyScreen";
+
+export default CompanyScreen;

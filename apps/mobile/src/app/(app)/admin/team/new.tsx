@@ -1,0 +1,3 @@
+import { AddMemberScreen } from "@/features/team/components/AddMemberScreen";
+
+export default AddMemberScreen;

@@ -1,0 +1,3 @@
+import { SyncStatusScreen } from "@/features/settings/components/SyncStatusScreen";
+
+export default SyncStatusScreen;
