@@ -29,7 +29,7 @@ export function AddMemberScreen() {
   const { addMember } = useTeamActions();
   const form = useForm({
     resolver: zodResolver(memberFormSchema),
-    defaultValues: { name: "", email: "", phone: "", password: "", role: "member" },
+    defaultValues: { name: "", email: "", phone: "", password: "", role: "member" as const },
   });
   const { control } = form;
   const closeScreen = useDiscardGuard(form.formState.isDirty);

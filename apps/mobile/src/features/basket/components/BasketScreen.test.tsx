@@ -1,0 +1,74 @@
+import { buildBasket, buildProduct } from "@dev/fake-api/builders";
+import { renderApp } from "@dev/testing/renderApp";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+const IMAGE_URL = "/media/aaaaaaaaaaaaaaaaaaaaaa/large.jpg";
+const PRODUCTS = [
+  buildProduct({ name: "Halo Downlight", price: 1234, renderImageUrls: [IMAGE_URL] }),
+  buildProduct({ name: "Kupol Pendant", price: 5678 }),
+];
+
+function renderBasket(products = PRODUCTS) {
+  const baskets = [buildBasket({ productIds: PRODUCTS.map(({ id }) => id) })];
+  return renderApp("/basket", { products, baskets });
+}
+
+function listProductNames() {
+  return screen.queryAllByText(/^(Halo|Kupol) /).map((text) => text.props.children);
+}
+
+async function pressButton(app, name) {
+  await app.user.press(screen.getByRole("button", { name }));
+  await app.flushAsyncWork();
+}
+
+it("keeps an offline removal after a restart", async () => {
+  const app = await renderBasket();
+  await app.setOnline(false);
+  await pressButton(app, "Remove Halo Downlight");
+  await app.restart("/basket");
+  expect(listProductNames()).toEqual(["Kupol Pendant"]);
+});
+
+it("restores a removed product to its position on Undo", async () => {
+  const app = await renderBasket();
+  await pressButton(app, "Remove Halo Downlight");
+  await pressButton(app, "Undo");
+  expect(listProductNames()).toEqual(["Halo Downlight", "Kupol Pendant"]);
+});
+
+it("clears after a confirmation", async () => {
+  const app = await renderBasket();
+  await pressButton(app, "Clear");
+  await pressButton(app, "Clear basket");
+  expect(screen.getByText("Your basket is empty")).toBeOnTheScreen();
+});
+
+it("hides a product that left the catalog", async () => {
+  await renderBasket(PRODUCTS.slice(1));
+  expect(listProductNames()).toEqual(["Kupol Pendant"]);
+});
+
+it("creates one draft from five quick taps on Convert to quotation", async () => {
+  const app = await renderBasket();
+  const button = screen.getByRole("button", { name: /Convert to quotation/ });
+  for (let tapCount = 0; tapCount < 5; tapCount += 1) {
+    fireEvent.press(button);
+  }
+  await app.flushAsyncWork();
+  await app.flushAsyncWork();
+  const drafts = app.backend.getDocuments("quotations");
+  expect(drafts.map(({ items }) => items.map((item) => item.unitPrice))).toEqual([[1234, 5678]]);
+});
+
+it("exports a PDF with its pictures while offline", async () => {
+  const app = await renderBasket();
+  const createPdf = jest.spyOn(app.device.printer, "createPdf");
+  await app.flushAsyncWork();
+  await app.setOnline(false);
+  await pressButton(app, /Export PDF/);
+  expect(createPdf).toHaveBeenCalledWith(
+    expect.stringContaining('src="data:image/jpeg;base64,'),
+    "Look-book - Test Lighting.pdf",
+  );
+});
