@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from itertools import product as list_combinations
 from random import Random
-from uuid import uuid4
+from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 from history_stories import (
@@ -25,7 +25,6 @@ from candela.customers.models import Customer
 from candela.database import session
 from candela.engagement.models import ItemView, ResponseRecord, Visit
 from candela.engagement.responses import store_response
-from candela.engagement.visits import list_page_items
 from candela.quotations.models import Quotation
 from candela.quotations.schemas import QuoteItemInput
 from candela.quotations.service import set_items
@@ -52,6 +51,14 @@ def seed_history() -> None:
     seeder = HistorySeeder()
     for user in session.scalars(select(User).order_by(User.email)).all():
         seeder.seed_user(user)
+
+
+def list_page_items(link: ShareLink) -> list[tuple[UUID, UUID | None, str]]:
+    """Return the item id, product id and name of each item that `link` shows."""
+    if link.quotation:
+        return [(item.id, item.product_id, item.name_snapshot) for item in link.quotation.items]
+    products = [session.get_one(Product, item.product_id) for item in link.lookbook_items]
+    return [(product.id, product.id, product.name) for product in products]
 
 
 class HistorySeeder:
@@ -203,11 +210,11 @@ class HistorySeeder:
         session.add_all(
             ItemView(
                 visit_id=visit.id,
-                item_id=item.id,
-                product_id=item.product_id,
-                name=item.name,
+                item_id=item_id,
+                product_id=product_id,
+                name=name,
                 seconds=int(story.seconds * 0.8 * weight / sum(weights)),
             )
-            for item, weight in zip(items, weights, strict=True)
+            for (item_id, product_id, name), weight in zip(items, weights, strict=True)
         )
         return visit

@@ -15,6 +15,9 @@ from candela.notifications.events import publish_event
 from candela.quotations.models import Quotation
 from candela.sharing.models import LookbookItem, ShareLink
 
+# A row of VISIT_ROWS or RESPONSE_ROWS.
+ActivityRow = Row[*tuple[Any, ...]]
+
 MAX_ENTRY_COUNT = 100
 MAX_ENTRY_AGE = timedelta(days=60)
 # Keeps the event within PostgreSQL's notification size whatever the note's characters.
@@ -77,8 +80,7 @@ def list_activity(owner_id: UUID) -> list[ActivityEntry]:
     return sorted(entries, key=lambda entry: entry.at, reverse=True)[:MAX_ENTRY_COUNT]
 
 
-def publish_visit(visit: Visit) -> None:
-    row = session.execute(VISIT_ROWS.where(Visit.id == visit.id)).one()
+def publish_visit(row: ActivityRow) -> None:
     publish_entry(build_visit_entry(row), row.owner_id)
 
 
@@ -91,7 +93,7 @@ def publish_entry(entry: ActivityEntry, owner_id: UUID) -> None:
     publish_event("engagement", entry.model_dump(mode="json", by_alias=True), user_id=owner_id)
 
 
-def build_visit_entry(row: Row[*tuple[Any, ...]]) -> ActivityEntry:
+def build_visit_entry(row: ActivityRow) -> ActivityEntry:
     visit = row.Visit
     return ActivityEntry(
         id=visit.id,
@@ -109,7 +111,7 @@ def build_visit_entry(row: Row[*tuple[Any, ...]]) -> ActivityEntry:
     )
 
 
-def build_response_entry(row: Row[*tuple[Any, ...]]) -> ActivityEntry:
+def build_response_entry(row: ActivityRow) -> ActivityEntry:
     record = row.ResponseRecord
     return ActivityEntry(
         id=record.id,

@@ -1,59 +1,61 @@
 """Records the events that a client's page sends."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import timedelta
-from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 
-from candela.catalog.models import Product
 from candela.clock import get_current_time
 from candela.database import session
-from candela.engagement.activity import publish_visit
+from candela.engagement.activity import VISIT_ROWS, ActivityRow, publish_visit
 from candela.engagement.emails import queue_first_open_email
-from candela.engagement.models import ItemView, Visit
+from candela.engagement.item_views import record_item_views
+from candela.engagement.models import Visit
 from candela.engagement.schemas import ItemReport, ShareEvent
-from candela.engagement.viewing_time import merge_item_seconds, merge_visit_seconds
-from candela.quotations.models import Quotation, QuoteItem
-from candela.sharing.models import LookbookItem, ShareLink
+from candela.engagement.viewing_time import merge_visit_seconds
+from candela.quotations.models import Quotation
+from candela.sharing.models import ShareLink
 from candela.sync.revisions import allocate_revision, mark_changed
 
 ANONYMOUS_VISIT_TIMEOUT = timedelta(minutes=30)
 
-
-@dataclass(frozen=True)
-class PageItem:
-    id: UUID
-    product_id: UUID | None
-    name: str
+# Heartbeats are the server's most frequent write, so their statements are built once.
+LOCKED_VISITS = VISIT_ROWS.where(Visit.link_id == bindparam("link_id")).with_for_update(
+    of=Visit, key_share=True
+)
+VISIT_BY_KEY = LOCKED_VISITS.where(Visit.visit_key == bindparam("visit_key"))
+LATEST_ANONYMOUS_VISIT = (
+    LOCKED_VISITS.where(Visit.visit_key.is_(None), Visit.last_event_at > bindparam("start"))
+    .order_by(Visit.opened_at.desc())
+    .limit(1)
+)
+VISIT_BY_ID = VISIT_ROWS.where(Visit.id == bindparam("visit_id"))
 
 
 def record_event(link: ShareLink, event: ShareEvent) -> None:
     """Apply `event` to its visit. An event other than `open` for an unknown visit is ignored."""
-    visit = lock_visit(link, event)
-    if visit is not None:
-        update_visit(link, visit, event)
-    elif event.kind == "open":
-        create_visit(link, event)
+    row = lock_visit(link, event)
+    if row is None:
+        if event.kind == "open":
+            create_visit(link, event)
+    elif event.kind == "itemView":
+        report = ItemReport(item_id=event.item_id, product_id=event.product_id)
+        record_item_views(row.Visit, [report])
+    else:
+        update_visit(row.Visit, event)
+        publish_visit(row)
 
 
-def lock_visit(link: ShareLink, event: ShareEvent) -> Visit | None:
-    statement = select(Visit).where(Visit.link_id == link.id).with_for_update(key_share=True)
+def lock_visit(link: ShareLink, event: ShareEvent) -> ActivityRow | None:
     if event.visit_id is not None:
-        return session.scalar(statement.where(Visit.visit_key == event.visit_id))
+        return session.execute(
+            VISIT_BY_KEY, {"link_id": link.id, "visit_key": event.visit_id}
+        ).first()
     if event.kind == "open":
         return None
     # Without a `visitId`, the event belongs to the latest visit that had none.
-    return session.scalar(
-        statement.where(
-            Visit.visit_key.is_(None),
-            Visit.last_event_at > get_current_time() - ANONYMOUS_VISIT_TIMEOUT,
-        )
-        .order_by(Visit.opened_at.desc())
-        .limit(1)
-    )
+    start = get_current_time() - ANONYMOUS_VISIT_TIMEOUT
+    return session.execute(LATEST_ANONYMOUS_VISIT, {"link_id": link.id, "start": start}).first()
 
 
 def create_visit(link: ShareLink, event: ShareEvent) -> None:
@@ -80,7 +82,7 @@ def create_visit(link: ShareLink, event: ShareEvent) -> None:
         return
     if visit.quotation_id is not None:
         count_open(session.get_one(Quotation, visit.quotation_id, populate_existing=True), visit)
-    publish_visit(visit)
+    publish_visit(session.execute(VISIT_BY_ID, {"visit_id": visit.id}).one())
 
 
 def count_open(quotation: Quotation, visit: Visit) -> None:
@@ -94,70 +96,11 @@ def count_open(quotation: Quotation, visit: Visit) -> None:
     mark_changed(quotation)
 
 
-def update_visit(link: ShareLink, visit: Visit, event: ShareEvent) -> None:
+def update_visit(visit: Visit, event: ShareEvent) -> None:
     now = get_current_time()
-    if event.kind == "itemView":
-        report = ItemReport(item_id=event.item_id, product_id=event.product_id)
-        record_item_views(link, visit, [report])
-        return
+    visit.last_event_at = now
+    visit.is_closed = event.kind == "close"
     if event.kind != "open":
         reported_seconds = int(event.seconds or 0)
         visit.seconds = merge_visit_seconds(visit.seconds, reported_seconds, now - visit.opened_at)
-        record_item_views(link, visit, event.items)
-    visit.last_event_at = now
-    visit.is_closed = event.kind == "close"
-    publish_visit(visit)
-
-
-def record_item_views(link: ShareLink, visit: Visit, reports: Sequence[ItemReport]) -> None:
-    if not reports:
-        return
-    page_items = list_page_items(link)
-    items_by_id = {item.id: item for item in page_items}
-    # A product that is in several rooms resolves to its first item.
-    items_by_product = {item.product_id: item for item in reversed(page_items) if item.product_id}
-
-    reported_seconds: dict[UUID, int] = {}
-    for report in reports:
-        if report.item_id in items_by_id:
-            reported_seconds[report.item_id] = int(report.seconds)
-        elif report.item_id is None and report.product_id in items_by_product:
-            reported_seconds[items_by_product[report.product_id].id] = int(report.seconds)
-
-    views = {
-        view.item_id: view
-        for view in session.scalars(select(ItemView).where(ItemView.visit_id == visit.id))
-    }
-    stored_seconds = {item_id: view.seconds for item_id, view in views.items()}
-    merged_seconds = merge_item_seconds(stored_seconds, reported_seconds, visit.seconds)
-    for item_id, seconds in merged_seconds.items():
-        if item_id in views:
-            views[item_id].seconds = seconds
-            continue
-        item = items_by_id[item_id]
-        session.add(
-            ItemView(
-                visit_id=visit.id,
-                item_id=item_id,
-                product_id=item.product_id,
-                name=item.name,
-                seconds=seconds,
-            )
-        )
-
-
-def list_page_items(link: ShareLink) -> list[PageItem]:
-    if link.quotation_id is not None:
-        rows = session.execute(
-            select(QuoteItem.id, QuoteItem.product_id, QuoteItem.name_snapshot)
-            .where(QuoteItem.quotation_id == link.quotation_id)
-            .order_by(QuoteItem.position)
-        )
-        return [PageItem(*row) for row in rows]
-    products = session.execute(
-        select(Product.id, Product.name)
-        .join(LookbookItem, LookbookItem.product_id == Product.id)
-        .where(LookbookItem.link_id == link.id)
-        .order_by(LookbookItem.position)
-    )
-    return [PageItem(product_id, product_id, name) for product_id, name in products]
+        record_item_views(visit, event.items)
