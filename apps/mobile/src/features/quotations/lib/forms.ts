@@ -14,7 +14,7 @@ import {
 const QTY_MESSAGE = `Enter a whole number from 1 to ${formatCount(MAX_QTY)}`;
 const PERCENTAGE_MESSAGE = "Enter 0 to 100, with up to two decimals";
 
-function createTextSchema(maxLength: number) {
+export function createTextSchema(maxLength: number) {
   return z
     .string()
     .trim()
@@ -28,7 +28,7 @@ const qtySchema = z
   .transform(parseAmount)
   .pipe(z.number().min(1, QTY_MESSAGE).max(MAX_QTY, QTY_MESSAGE));
 
-const unitPriceSchema = z
+export const unitPriceSchema = z
   .string()
   .transform(parseAmount)
   .pipe(
