@@ -1,6 +1,6 @@
 import { buildCustomer, buildProduct, buildQuotation } from "@dev/fake-api/builders";
 import { renderApp } from "@dev/testing/renderApp";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import type { Quotation, QuoteItem } from "@/api/types";
 import { createItemFromProduct } from "@/features/quotations/lib/items";
 
@@ -38,7 +38,7 @@ export async function renderQuotationApp(url: string, options: AppOptions = {}) 
     },
     /** Replaces the field's text, one key at a time. */
     async fill(label: string, text: string): Promise<void> {
-      await app.user.clear(screen.getByLabelText(label));
+      fireEvent.changeText(screen.getByLabelText(label), "");
       await app.user.type(screen.getByLabelText(label), text, { skipBlur: true });
       await app.flushAsyncWork();
     },

@@ -85,7 +85,7 @@ test("editor", async ({ page }) => {
   await getButton(page, "Choose a different customer").click();
   await capture(page, "editor-customer");
   await getButton(page, "Close").click();
-  await captureSheet(page, "Custom item", "editor-custom-item");
+  await captureSheet(page, "Add custom item", "editor-custom-item");
   await captureSheet(page, /^Quote discount/, "editor-discount");
   await captureSheet(page, /^Valid until/, "editor-validity");
   await captureSheet(page, /^Terms/, "editor-terms");

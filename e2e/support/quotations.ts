@@ -44,7 +44,7 @@ export async function storeQuotation(
 
 export async function listQuotations(client: Client): Promise<Quotation[]> {
   const quotations: Quotation[] = [];
-  for (let cursor = "", hasMore = true; hasMore; ) {
+  for (let cursor = "", hasMore = true; hasMore;) {
     const page = await client.request("GET", `/sync?since=${encodeURIComponent(cursor)}`);
     quotations.push(...page.quotations);
     ({ cursor, hasMore } = page);

@@ -1,14 +1,36 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { QuoteItem } from "@/api/types";
 import { Text } from "@/components/Text";
 import { formatRupees, formatRupeesShort } from "@/lib/money";
 import { joinDetails } from "@/lib/text";
 import { calculateLineTotal } from "../lib/totals";
 
+/** Below this width, at normal text size, the amount moves under the name and details. */
+const MIN_TWO_COLUMN_WIDTH = 360;
+
 // Touches on the text reach the row's button, which lies beneath it.
-const IGNORE_TOUCHES = { pointerEvents: "none" } as const;
-const PASS_TOUCHES = { pointerEvents: "box-none" } as const;
+const styles = StyleSheet.create({
+  text: { pointerEvents: "none" },
+  container: { pointerEvents: "box-none" },
+});
+
+function ItemDetails({ item }: { item: QuoteItem }) {
+  const isUnpriced = item.unitPrice === 0;
+  return (
+    <>
+      <Text variant="footnote" tone="secondary" numberOfLines={2}>
+        {joinDetails([item.modelNoSnapshot, `GST\u00a0${item.gstRate}%`])}
+      </Text>
+      <Text variant="footnote" tone={isUnpriced ? "error" : "secondary"} numberOfLines={2}>
+        {joinDetails([
+          isUnpriced ? "No price" : formatRupeesShort(item.unitPrice),
+          item.discountPct > 0 && `${item.discountPct}%\u00a0off`,
+        ])}
+      </Text>
+    </>
+  );
+}
 
 interface ItemSummaryProps {
   item: QuoteItem;
@@ -19,38 +41,61 @@ interface ItemSummaryProps {
 
 /** The content of an item's row, in the editor and in a read-only quotation. */
 export function ItemSummary({ item, thumbnail, trailing }: ItemSummaryProps) {
-  const isUnpriced = item.unitPrice === 0;
-  return (
-    <View className="flex-row gap-3 p-3" style={PASS_TOUCHES}>
-      {thumbnail}
-      <View className="flex-1 gap-0.5" style={PASS_TOUCHES}>
-        <View className="flex-row gap-2" style={IGNORE_TOUCHES}>
-          <Text weight="medium" numberOfLines={2} className="flex-1">
-            {item.nameSnapshot}
-          </Text>
-          <Text weight="semibold" tabular>
-            {formatRupees(calculateLineTotal(item))}
-          </Text>
+  const { width, fontScale } = useWindowDimensions();
+  const name = (
+    <Text weight="medium" numberOfLines={2} className="shrink grow">
+      {item.nameSnapshot}
+    </Text>
+  );
+  const amount = (
+    <Text weight="semibold" tabular className="shrink-0">
+      {formatRupees(calculateLineTotal(item))}
+    </Text>
+  );
+  const note = item.note ? (
+    <Text variant="footnote" tone="accent" numberOfLines={2} style={styles.text}>
+      {item.note}
+    </Text>
+  ) : null;
+
+  if (width / fontScale < MIN_TWO_COLUMN_WIDTH) {
+    return (
+      <View className="gap-1.5 p-3" style={styles.container}>
+        <View className="flex-row gap-3" style={styles.container}>
+          {thumbnail}
+          <View className="flex-1" style={styles.text}>
+            {name}
+            <ItemDetails item={item} />
+            {note}
+          </View>
         </View>
-        <View className="flex-row items-center gap-2" style={PASS_TOUCHES}>
-          <View className="flex-1" style={IGNORE_TOUCHES}>
-            <Text variant="footnote" tone="secondary" numberOfLines={2}>
-              {joinDetails([item.modelNoSnapshot, `GST\u00a0${item.gstRate}%`])}
-            </Text>
-            <Text variant="footnote" tone={isUnpriced ? "error" : "secondary"} numberOfLines={2}>
-              {joinDetails([
-                isUnpriced ? "No price" : formatRupeesShort(item.unitPrice),
-                item.discountPct > 0 && `${item.discountPct}%\u00a0off`,
-              ])}
-            </Text>
+        <View
+          className="flex-row flex-wrap items-center justify-end gap-2"
+          style={styles.container}
+        >
+          <View className="grow" style={styles.text}>
+            {amount}
           </View>
           {trailing}
         </View>
-        {item.note ? (
-          <Text variant="footnote" tone="accent" numberOfLines={2} style={IGNORE_TOUCHES}>
-            {item.note}
-          </Text>
-        ) : null}
+      </View>
+    );
+  }
+  return (
+    <View className="flex-row gap-3 p-3" style={styles.container}>
+      {thumbnail}
+      <View className="flex-1 gap-0.5" style={styles.container}>
+        <View className="flex-row gap-2" style={styles.text}>
+          {name}
+          {amount}
+        </View>
+        <View className="flex-row items-center gap-2" style={styles.container}>
+          <View className="flex-1" style={styles.text}>
+            <ItemDetails item={item} />
+          </View>
+          {trailing}
+        </View>
+        {note}
       </View>
     </View>
   );

@@ -33,7 +33,7 @@ export function RoomPicker({ rooms, value, onChange }: RoomPickerProps) {
   return (
     <View className="gap-2">
       <ChipRow>
-        <Chip label="Other" icon={PlusIcon} isSelected={isTyping} onPress={toggleTyping} />
+        <Chip label="Other room" icon={PlusIcon} isSelected={isTyping} onPress={toggleTyping} />
         {suggestions.map((room) => (
           <Chip
             key={room}

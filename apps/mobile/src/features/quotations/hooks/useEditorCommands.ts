@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { requestConfirmation } from "@/components/overlay/dialogs";
 import { showToast } from "@/components/overlay/toasts";
+import { useExportQuotationPdf } from "@/features/pdf/hooks/useExportQuotationPdf";
 import { useWorkspace } from "@/features/sync/hooks/useWorkspace";
 import { navigateBack } from "@/lib/navigation";
 import { useDevice } from "@/services";
@@ -17,6 +18,7 @@ export function useEditorCommands() {
   const actions = useQuotationActions();
   const checks = useEditorChecks();
   const { haptics } = useDevice();
+  const exportQuotationPdf = useExportQuotationPdf();
 
   async function shareLink(): Promise<void> {
     if (await checks.checkReady()) router.navigate(`/sheet/send/${quotationId}`);
@@ -42,6 +44,21 @@ export function useEditorCommands() {
       if (!isConfirmed) return;
     }
     await markAs(state);
+  }
+
+  async function exportPdf(): Promise<void> {
+    if (!(await checks.checkReady())) return;
+    const quotation = workspace.getDocument("quotations", quotationId);
+    if (!quotation?.customerId) return;
+    await exportQuotationPdf(quotation, workspace.getDocument("customers", quotation.customerId));
+    if (quotation.state !== "draft") return;
+    const isSent = await requestConfirmation({
+      title: "Did you send the PDF?",
+      message: "Mark the quotation as sent to count it in your pipeline.",
+      confirmLabel: "Mark as sent",
+      cancelLabel: "Keep as draft",
+    });
+    if (isSent) await markAs("sent");
   }
 
   async function duplicate(): Promise<void> {
@@ -78,6 +95,7 @@ export function useEditorCommands() {
 
   return {
     shareLink,
+    exportPdf,
     duplicate,
     discardChanges,
     deleteDraft,

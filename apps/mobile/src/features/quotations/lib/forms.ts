@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { QuoteItem } from "@/api/types";
+import { createTextSchema } from "@/lib/fieldSchemas";
 import { formatCount, formatRupees, parseAmount } from "@/lib/money";
 import {
   GST_RATES,
@@ -13,13 +14,6 @@ import {
 
 const QTY_MESSAGE = `Enter a whole number from 1 to ${formatCount(MAX_QTY)}`;
 const PERCENTAGE_MESSAGE = "Enter 0 to 100, with up to two decimals";
-
-export function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use up to ${formatCount(maxLength)} characters`);
-}
 
 const qtySchema = z
   .string()

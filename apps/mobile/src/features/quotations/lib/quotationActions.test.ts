@@ -20,19 +20,27 @@ const viewed = buildQuotation({
   validUntil: "2026-12-15",
 });
 
-async function openPhone(backend = createFakeBackend({ customers: [customer], quotations: [viewed] })) {
+async function openPhone(
+  backend = createFakeBackend({ customers: [customer], quotations: [viewed] }),
+) {
   const api = createFakeApi(backend);
   const device = createFakeDevice();
   await signInDevice(api, device);
   const workspace = await openWorkspace({ api, device, userId: MEMBER.id });
-  const actions = createQuotationActions({ workspace, user: MEMBER, createUuid: device.createUuid });
+  const actions = createQuotationActions({
+    workspace,
+    user: MEMBER,
+    createUuid: device.createUuid,
+  });
   const stepQty = (increment) =>
     actions.editItems(viewed.id, (items) => stepItemQty(items, item.id, increment));
   return { backend, workspace, actions, stepQty };
 }
 
 // It is already 1 January 2027 in India.
-beforeEach(() => jest.useFakeTimers({ now: new Date("2026-12-31T19:00:00Z"), advanceTimers: true }));
+beforeEach(() =>
+  jest.useFakeTimers({ now: new Date("2026-12-31T19:00:00Z"), advanceTimers: true }),
+);
 afterEach(() => jest.useRealTimers());
 
 describe("createDraft", () => {

@@ -50,6 +50,7 @@ export function AddProductsSheet() {
   return (
     <ProductPickerSheet
       title="Add items"
+      subtitle="Each tap adds one to the selected room"
       header={<RoomPicker rooms={getRooms(quotationId)} value={room} onChange={setRoom} />}
       footer={<DoneButton />}
       renderAccessory={({ id }) => <AddedQty quotationId={quotationId} productId={id} />}

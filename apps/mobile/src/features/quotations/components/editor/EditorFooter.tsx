@@ -1,8 +1,11 @@
 import { CaretUpIcon } from "phosphor-react-native/src/icons/CaretUp";
+import { FilePdfIcon } from "phosphor-react-native/src/icons/FilePdf";
 import { LinkIcon } from "phosphor-react-native/src/icons/Link";
 import { Pressable, View } from "react-native";
+import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { useDocumentSelector } from "@/features/sync/hooks/useDocument";
 import { formatRupees } from "@/lib/money";
@@ -41,6 +44,21 @@ function GrandTotal() {
   );
 }
 
+// In the footer, because a banner above the list would move the rows between two quick taps.
+function UnsavedNotice() {
+  const clientTotal = useDocumentSelector("quotations", useEditor().quotationId, (quotation) =>
+    quotation?.shareToken ? formatRupees(quotation.grandTotal) : null,
+  );
+  return (
+    <View role="status" className="items-end gap-1">
+      <Badge label="Unsaved changes" tone="accent" />
+      <Text variant="footnote" tone="secondary">
+        {clientTotal ? `Client sees ${clientTotal}` : "Only on this phone"}
+      </Text>
+    </View>
+  );
+}
+
 export function EditorFooter() {
   const { quotationId, isReordering, setIsReordering } = useEditor();
   const commands = useEditorCommands();
@@ -55,16 +73,14 @@ export function EditorFooter() {
   if (hasWorkingCopy) {
     return (
       <>
-        <View className="flex-row flex-wrap items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <GrandTotal />
-          <Button
-            label="Discard"
-            variant="secondary"
-            size="small"
-            onPress={commands.discardChanges}
-          />
+          <UnsavedNotice />
         </View>
-        <Button label={getSaveLabel(hasLink)} onPress={commands.saveChanges} />
+        <View className="flex-row gap-2">
+          <Button label="Discard" variant="secondary" onPress={commands.discardChanges} />
+          <Button label={getSaveLabel(hasLink)} className="flex-1" onPress={commands.saveChanges} />
+        </View>
       </>
     );
   }
@@ -73,6 +89,12 @@ export function EditorFooter() {
     <View className="flex-row flex-wrap items-center gap-2">
       <GrandTotal />
       <View className="grow flex-row gap-2">
+        <IconButton
+          icon={FilePdfIcon}
+          label="Export PDF"
+          size="large"
+          onPress={commands.exportPdf}
+        />
         <Button label="Share link" icon={LinkIcon} className="grow" onPress={commands.shareLink} />
       </View>
     </View>

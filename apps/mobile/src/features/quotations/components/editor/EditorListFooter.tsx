@@ -15,32 +15,39 @@ const TERMS_PREVIEW_LENGTH = 60;
 
 function getTermsPreview(terms: string): string {
   const text = terms.replace(/\s+/g, " ");
-  return text.length > TERMS_PREVIEW_LENGTH ? `${text.slice(0, TERMS_PREVIEW_LENGTH)}…` : text;
+  if (text.length <= TERMS_PREVIEW_LENGTH) return text;
+  return text.slice(0, TERMS_PREVIEW_LENGTH).replace(/[\s.,;:]+\S*$/, "…");
 }
 
 function AddButtons() {
   const { quotationId, openSheet } = useEditor();
-  const buttonProps = { variant: "secondary", size: "small", className: "grow" } as const;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View>
+      <View className="flex-row gap-2">
+        <Button
+          label="Add item"
+          variant="secondary"
+          size="small"
+          icon={PlusIcon}
+          className="flex-1"
+          onPress={() => openSheet({ kind: "products" })}
+        />
+        <Button
+          label="Scan BOQ"
+          variant="secondary"
+          size="small"
+          icon={ScanIcon}
+          className="flex-1"
+          onPress={() => router.navigate(`/boq/${quotationId}`)}
+        />
+      </View>
       <Button
-        {...buttonProps}
-        label="Add item"
-        icon={PlusIcon}
-        onPress={() => openSheet({ kind: "products" })}
-      />
-      <Button
-        {...buttonProps}
-        label="Custom"
-        accessibilityLabel="Custom item"
+        label="Add custom item"
+        variant="text"
+        size="small"
         icon={WrenchIcon}
+        className="mt-1 -mb-2 self-center"
         onPress={() => openSheet({ kind: "customItem" })}
-      />
-      <Button
-        {...buttonProps}
-        label="Scan BOQ"
-        icon={ScanIcon}
-        onPress={() => router.navigate(`/boq/${quotationId}`)}
       />
     </View>
   );

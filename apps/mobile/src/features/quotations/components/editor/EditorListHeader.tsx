@@ -1,5 +1,4 @@
 import { CalendarXIcon } from "phosphor-react-native/src/icons/CalendarX";
-import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash";
 import { TagIcon } from "phosphor-react-native/src/icons/Tag";
 import { View } from "react-native";
 import { Banner } from "@/components/Banner";
@@ -7,29 +6,12 @@ import { CustomerCard } from "@/features/customers/components/CustomerCard";
 import { useDocument, useDocumentSelector } from "@/features/sync/hooks/useDocument";
 import { useWorkspace } from "@/features/sync/hooks/useWorkspace";
 import { formatCalendarDate } from "@/lib/dates";
-import { formatRupees } from "@/lib/money";
 import { formatQuantity } from "@/lib/text";
-import { useEditedContent, useHasWorkingCopy } from "../../hooks/useEditedContent";
+import { useEditedContent } from "../../hooks/useEditedContent";
 import { useEditor } from "../../hooks/useEditor";
 import { useIsExpired } from "../../hooks/useIsExpired";
 import { findPriceChanges } from "../../lib/catalogPrices";
 import { isAwaitingDecision } from "../../lib/states";
-
-function WorkingCopyBanner() {
-  const { quotationId } = useEditor();
-  const clientTotal = useDocumentSelector("quotations", quotationId, (quotation) =>
-    quotation?.shareToken ? formatRupees(quotation.grandTotal) : null,
-  );
-  return (
-    <Banner
-      icon={EyeSlashIcon}
-      title="Unsaved changes."
-      message={
-        clientTotal ? `The client still sees ${clientTotal}.` : "They are only on this phone."
-      }
-    />
-  );
-}
 
 function PriceChangesBanner() {
   const { quotationId, openSheet } = useEditor();
@@ -65,12 +47,10 @@ function ExpiredBanner() {
 export function EditorListHeader() {
   const { quotationId, openSheet } = useEditor();
   const state = useDocumentSelector("quotations", quotationId, (quotation) => quotation?.state);
-  const hasWorkingCopy = useHasWorkingCopy(quotationId);
   const customerId = useEditedContent(quotationId, (content) => content.customerId);
   const customer = useDocument("customers", customerId);
   return (
     <View className="gap-2 pb-4">
-      {hasWorkingCopy && <WorkingCopyBanner />}
       {state === "draft" && <PriceChangesBanner />}
       {state && (state === "draft" || isAwaitingDecision(state)) && <ExpiredBanner />}
       <CustomerCard customer={customer} onPress={() => openSheet({ kind: "customer" })} />

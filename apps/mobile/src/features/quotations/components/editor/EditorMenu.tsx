@@ -3,6 +3,7 @@ import { ArrowCounterClockwiseIcon } from "phosphor-react-native/src/icons/Arrow
 import { ArrowsDownUpIcon } from "phosphor-react-native/src/icons/ArrowsDownUp";
 import { ClockCounterClockwiseIcon } from "phosphor-react-native/src/icons/ClockCounterClockwise";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
+import { FilePdfIcon } from "phosphor-react-native/src/icons/FilePdf";
 import { LinkIcon } from "phosphor-react-native/src/icons/Link";
 import { PaperPlaneTiltIcon } from "phosphor-react-native/src/icons/PaperPlaneTilt";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
@@ -46,6 +47,7 @@ export function EditorMenu({ onShowDetails }: { onShowDetails: () => void }) {
     itemCount > 1 && { label: "Reorder items", icon: ArrowsDownUpIcon, onPress: startReordering },
     // The footer offers these two, except on the Engagement tab and during unsaved edits.
     !isDraft && { label: "Share link", icon: LinkIcon, onPress: commands.shareLink },
+    !isDraft && { label: "Export PDF", icon: FilePdfIcon, onPress: commands.exportPdf },
     ...NEXT_STATES[quotation.state].map((state) => ({
       ...(state === "sent" && !isDraft ? REVERT_ACTION : STATE_ACTIONS[state]),
       onPress: () => commands.markAs(state),

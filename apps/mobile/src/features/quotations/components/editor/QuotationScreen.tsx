@@ -1,6 +1,7 @@
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { type ComponentType, useMemo, useState } from "react";
 import { IconButton } from "@/components/IconButton";
+import { hideToast } from "@/components/overlay/toasts";
 import { Screen } from "@/components/screen/Screen";
 import { useDocumentSelector } from "@/features/sync/hooks/useDocument";
 import { joinDetails } from "@/lib/text";
@@ -66,7 +67,11 @@ export function QuotationScreen({
       quotationId,
       isReordering,
       setIsReordering,
-      openSheet: setSheet,
+      openSheet(nextSheet) {
+        // The previous action's toast would cover the sheet's fields.
+        hideToast();
+        setSheet(nextSheet);
+      },
       closeSheet: () => setSheet(null),
     }),
     [quotationId, isReordering],

@@ -1,6 +1,7 @@
 import { buildQuoteItem } from "@dev/fake-api/builders";
 import { buildItem, DOWNLIGHT, PENDANT, renderEditor } from "@dev/testing/quotationScreens";
 import { fireEvent, screen } from "@testing-library/react-native";
+import * as itemSummaryModule from "../ItemSummary";
 
 const getTotal = (amount) => screen.getByRole("button", { name: `Total with GST, ${amount}` });
 const listNames = ({ items }) => items.map(({ nameSnapshot }) => nameSnapshot);
@@ -55,6 +56,21 @@ describe("quantity", () => {
     expect((await app.getSynced()).items).toMatchObject([{ qty: 7 }]);
   });
 
+  it("renders no other row", async () => {
+    const app = await renderEditor({ items: [buildItem(DOWNLIGHT), buildItem(PENDANT)] });
+    const renderSummary = jest.spyOn(itemSummaryModule, "ItemSummary");
+    // Mounts the rows again with the spy as their component type.
+    await app.restart(app.url);
+    renderSummary.mockClear();
+
+    await app.press("Increase quantity of Halo Downlight");
+    await app.getSynced();
+
+    expect(renderSummary.mock.calls.map(([{ item }]) => item.nameSnapshot)).toEqual([
+      "Halo Downlight",
+    ]);
+  });
+
   it("keeps the stored quantity when 10000 is typed", async () => {
     const app = await renderEditor();
 
@@ -100,7 +116,7 @@ describe("item sheet", () => {
 
     await app.press("Edit Halo Downlight");
     await app.press("5%", "tab");
-    await app.press("Other");
+    await app.press("Other room");
     await app.fill("Room name", "Pooja room");
     await app.fill("Note for the client", "Above the door");
 
@@ -149,7 +165,7 @@ describe("adding items", () => {
   it("adds a custom item", async () => {
     const app = await renderEditor({ items: [] });
 
-    await app.press("Custom item");
+    await app.press("Add custom item");
     await app.fill("Item name", "Installation");
     await app.fill("Unit price", "1,25,000");
     await app.press("Add to quotation");

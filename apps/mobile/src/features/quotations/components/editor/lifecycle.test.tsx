@@ -62,6 +62,39 @@ describe("Share link", () => {
   });
 });
 
+describe("Export PDF", () => {
+  it("exports a draft offline and marks it as sent on request", async () => {
+    const app = await renderEditor();
+    const shareFile = jest.spyOn(app.device.sharing, "shareFile");
+    await app.setOnline(false);
+
+    await app.press("Export PDF");
+    await app.press("Mark as sent");
+    await app.setOnline(true);
+
+    expect(shareFile).toHaveBeenCalledTimes(1);
+    expect(await app.getSynced()).toMatchObject({ state: "sent", shareToken: null });
+  });
+
+  it("keeps the draft when the member declines", async () => {
+    const app = await renderEditor();
+
+    await app.press("Export PDF");
+    await app.press("Keep as draft");
+
+    expect(await app.getSynced()).toMatchObject({ state: "draft" });
+  });
+
+  it("does not offer Mark as sent after a failed export", async () => {
+    const app = await renderEditor();
+    jest.spyOn(app.device.printer, "createPdf").mockRejectedValue(new Error("no printer"));
+
+    await app.press("Export PDF");
+
+    expect(screen.queryByRole("button", { name: "Mark as sent" })).toBeNull();
+  });
+});
+
 describe("a shared quotation", () => {
   it("keeps edits from the client, also across a restart", async () => {
     const app = await renderEditor(SHARED_FIELDS);
@@ -70,7 +103,7 @@ describe("a shared quotation", () => {
     await app.restart(app.url);
 
     expect(screen.getByLabelText("quantity of Halo Downlight")).toHaveDisplayValue("3");
-    expect(screen.getByText(/The client still sees ₹2,360.00/)).toBeOnTheScreen();
+    expect(screen.getByText("Client sees ₹2,360.00")).toBeOnTheScreen();
     expect((await app.getSynced()).items).toMatchObject([{ qty: 2 }]);
   });
 

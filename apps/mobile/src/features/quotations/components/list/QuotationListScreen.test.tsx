@@ -18,7 +18,9 @@ const viewed = buildQuotation({
 
 const renderList = () => renderQuotationApp("/quotations", { quotations: [draft, viewed] });
 const listRowLabels = () =>
-  screen.queryAllByRole("button", { name: /, Q-\d{4}-/ }).map((row) => row.props.accessibilityLabel);
+  screen
+    .queryAllByRole("button", { name: /, Q-\d{4}-/ })
+    .map((row) => row.props.accessibilityLabel);
 
 describe("Quotations", () => {
   it("opens one new draft from the empty state, however often it is tapped", async () => {
@@ -108,6 +110,8 @@ describe("Quotations", () => {
 
     await app.restart("/quotations");
 
-    expect(listRowLabels()).toEqual([expect.stringContaining("₹2,360.00, Viewed, Unsaved changes")]);
+    expect(listRowLabels()).toEqual([
+      expect.stringContaining("₹2,360.00, Viewed, Unsaved changes"),
+    ]);
   });
 });

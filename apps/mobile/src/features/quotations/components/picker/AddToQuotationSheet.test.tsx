@@ -22,7 +22,11 @@ async function renderPicker(quotations = []) {
 }
 
 function buildRecentDraft(fields) {
-  return buildQuotation({ customerId: CUSTOMER.id, updatedAt: new Date().toISOString(), ...fields });
+  return buildQuotation({
+    customerId: CUSTOMER.id,
+    updatedAt: new Date().toISOString(),
+    ...fields,
+  });
 }
 
 describe("Add to quotation", () => {
@@ -90,7 +94,9 @@ describe("Add to quotation", () => {
   });
 
   it("restores the quantity on Undo", async () => {
-    const app = await renderPicker([buildRecentDraft({ items: [buildItem(DOWNLIGHT, { qty: 4 })] })]);
+    const app = await renderPicker([
+      buildRecentDraft({ items: [buildItem(DOWNLIGHT, { qty: 4 })] }),
+    ]);
     await app.press(/^Add 1/);
 
     await app.press("Undo");

@@ -105,7 +105,7 @@ function AddProductForm({ product }: { product: Product }) {
       }
     >
       <Section title="Add to">
-        <TargetList quotations={drafts} {...selection}>
+        <TargetList quotations={drafts} initialRowCount={3} {...selection}>
           <RadioRow
             title="New quotation"
             description={targetId === null ? "You can add the customer later" : undefined}
@@ -116,7 +116,7 @@ function AddProductForm({ product }: { product: Product }) {
       </Section>
       {sentQuotations.length > 0 && (
         <Section title="Already sent" footnote="The client sees the change only after you save it.">
-          <TargetList quotations={sentQuotations} {...selection} />
+          <TargetList quotations={sentQuotations} initialRowCount={2} {...selection} />
         </Section>
       )}
     </Sheet>

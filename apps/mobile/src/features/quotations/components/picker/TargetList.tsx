@@ -13,7 +13,6 @@ import { useEditedContent } from "../../hooks/useEditedContent";
 import { getProductQty } from "../../lib/itemEdits";
 import { NO_CUSTOMER_LABEL } from "../../lib/listing";
 
-const INITIAL_ROW_COUNT = 3;
 const MORE_ROW_COUNT = 20;
 
 interface SelectionProps {
@@ -48,12 +47,18 @@ function TargetRow({
 
 interface TargetListProps extends SelectionProps {
   quotations: readonly Quotation[];
+  initialRowCount: number;
   /** A last row. */
   children?: ReactNode;
 }
 
-export function TargetList({ quotations, children, ...selection }: TargetListProps) {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+export function TargetList({
+  quotations,
+  initialRowCount,
+  children,
+  ...selection
+}: TargetListProps) {
+  const [rowCount, setRowCount] = useState(initialRowCount);
   const hiddenCount = quotations.length - rowCount;
   return (
     <RowGroup>
