@@ -42,7 +42,10 @@ test("quotation page", async ({ page }) => {
   await capturePage(page, "quotation");
   await capturePrint(page, "quotation");
   await page.getByText("Orbit 8-Globe Chandelier").click();
-  await page.locator(".item").first().evaluate((item) => item.scrollIntoView());
+  await page
+    .locator(".item")
+    .first()
+    .evaluate((item) => item.scrollIntoView());
   await capturePage(page, "quotation-item");
   await page.locator("footer").scrollIntoViewIfNeeded();
   await capturePage(page, "quotation-end");
