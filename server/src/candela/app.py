@@ -22,14 +22,13 @@ from candela.settings import Settings, load_settings
 
 def create_app(settings: Settings | None = None) -> Flask:
     settings = settings or load_settings()
+    check_requirements(settings)
     init_logging()
     app = create_api()
     app.extensions["settings"] = settings
     app.secret_key = settings.secret_key.get_secret_value()
     init_database(app, settings.database_url)
     init_storage(app, settings)
-    with app.app_context():
-        check_requirements()
     init_tokens(app, settings)
     init_rate_limits(app, settings)
     init_broker(app, settings)

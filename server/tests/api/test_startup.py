@@ -7,7 +7,7 @@ import pytest
 from alembic import command
 
 from candela.settings import Settings, StartupError, load_settings
-from tests.support.databases import create_scratch_database, get_alembic_config
+from tests.support.databases import SERVER_DIRECTORY, create_scratch_database, get_alembic_config
 from tests.support.processes import SECRET_KEY, find_free_port
 
 
@@ -59,6 +59,20 @@ def test_unreachable_service_is_named_in_one_line(create_test_app, name, scheme)
         create_test_app(**{name: url})
 
     assert not re.search("\n|service-password", str(error.value))
+
+
+def test_unmigrated_database_stops_gunicorn_with_one_line(server_environment):
+    with create_scratch_database(migrate=False) as database_url:
+        result = subprocess.run(
+            [sys.executable, "-m", "gunicorn", "--check-config"],
+            cwd=SERVER_DIRECTORY,
+            env={**server_environment, "DATABASE_URL": database_url},
+            capture_output=True,
+            text=True,
+        )
+
+    [line] = result.stderr.splitlines()
+    assert (result.returncode, "alembic upgrade heads" in line) == (1, True)
 
 
 def test_example_environment_lists_every_setting():
