@@ -2,5 +2,6 @@
 
 import os
 
-# Read when NumPy is first imported. Idle BLAS threads otherwise spin, and slow ONNX Runtime.
-os.environ.setdefault("OPENBLAS_THREAD_TIMEOUT", "4")
+# Read when NumPy is first imported. Requests and jobs already run in parallel, and BLAS threads
+# stall each other when the cores are busy.
+os.environ.setdefault("OPENBLAS_NUM_THREADS", "1")
