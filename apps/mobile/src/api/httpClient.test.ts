@@ -45,6 +45,14 @@ it("times an upload out after 15 seconds without progress", async () => {
   expect(onError).toHaveBeenCalledWith(expect.objectContaining({ status: 0, code: "timeout" }));
 });
 
+it("waits for an upload as long as timeoutMs allows", async () => {
+  const { onError } = await startUpload({ timeoutMs: 120_000 });
+
+  await jest.advanceTimersByTimeAsync(119_000);
+
+  expect(onError).not.toHaveBeenCalled();
+});
+
 it("stops an upload when the caller aborts it", async () => {
   const controller = new AbortController();
   const { request } = await startUpload({ signal: controller.signal });

@@ -7,12 +7,16 @@ import { TIMEOUT_MS, type Transport } from "./transport";
 export interface RequestOptions {
   params?: Record<string, string | number | boolean | null | undefined>;
   signal?: AbortSignal;
+  /** Defaults to `TIMEOUT_MS`. */
+  timeoutMs?: number;
 }
 
 export interface UploadOptions {
   /** Receives the fraction of the body that has been sent, from 0 to 1. */
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+  /** The longest wait for progress or for the reply. Defaults to `TIMEOUT_MS`. */
+  timeoutMs?: number;
 }
 
 type UploadFields = Record<string, LocalFile | readonly LocalFile[] | string | number | undefined>;
@@ -24,7 +28,7 @@ export interface HttpClient {
   put<Reply>(path: string, body?: unknown, options?: RequestOptions): Promise<Reply>;
   patch<Reply>(path: string, body?: unknown, options?: RequestOptions): Promise<Reply>;
   delete<Reply>(path: string, options?: RequestOptions): Promise<Reply>;
-  /** Posts a multipart form. Times out after `TIMEOUT_MS` without progress. */
+  /** Posts a multipart form. Progress restarts the timeout. */
   upload<Reply>(path: string, fields: UploadFields, options?: UploadOptions): Promise<Reply>;
 }
 
@@ -47,11 +51,11 @@ async function createForm(fields: UploadFields, files: UploadFiles): Promise<For
 async function sendUpload<Reply>(
   transport: Transport,
   request: AxiosRequestConfig,
-  { onProgress, signal }: UploadOptions,
+  { onProgress, signal, timeoutMs = TIMEOUT_MS }: UploadOptions,
 ): Promise<Reply> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  let timer = setTimeout(abortRequest, TIMEOUT_MS);
+  let timer = setTimeout(abortRequest, timeoutMs);
   if (signal?.aborted) abortRequest();
   signal?.addEventListener("abort", abortRequest);
   try {
@@ -61,7 +65,7 @@ async function sendUpload<Reply>(
       signal: controller.signal,
       onUploadProgress({ progress }) {
         clearTimeout(timer);
-        timer = setTimeout(abortRequest, TIMEOUT_MS);
+        timer = setTimeout(abortRequest, timeoutMs);
         if (progress !== undefined) onProgress?.(progress);
       },
     });
@@ -82,8 +86,13 @@ export function createHttpClient(
   session: TokenSession,
   files: UploadFiles,
 ): HttpClient {
-  function sendRequest<Reply>(request: AxiosRequestConfig): Promise<Reply> {
-    return session.authorize((token) => transport(addToken(request, token)));
+  function sendRequest<Reply>({
+    timeoutMs = TIMEOUT_MS,
+    ...request
+  }: AxiosRequestConfig & RequestOptions): Promise<Reply> {
+    return session.authorize((token) =>
+      transport(addToken({ ...request, timeout: timeoutMs }, token)),
+    );
   }
 
   return {
