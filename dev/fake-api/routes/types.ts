@@ -2,7 +2,7 @@ import type { Context, Hono } from "hono";
 import type { ApiSlices } from "@/api/api";
 import type { FakeBackend } from "../backend";
 
-export interface FakeEnvironment {
+interface FakeEnvironment {
   Variables: {
     /** The fake slices, acting as the request's user. */
     api: ApiSlices;

@@ -4,7 +4,7 @@ import { createTimeoutError } from "./errors";
 import type { TokenSession } from "./session";
 import { TIMEOUT_MS, type Transport } from "./transport";
 
-export interface RequestOptions {
+interface RequestOptions {
   params?: Record<string, string | number | boolean | null | undefined>;
   signal?: AbortSignal;
   /** Defaults to `TIMEOUT_MS`. */

@@ -37,7 +37,7 @@ it.each([
   [401, "unauthorized", [{ kind: "ended", reason: "expired" }]],
   [403, "access_removed", [{ kind: "ended", reason: "disabled" }]],
   [401, "reauthentication_required", []],
-  [401, "token_expired", []],
+  [401, "token_expired", [expect.objectContaining({ kind: "refreshed" })]],
   [403, "forbidden", []],
 ])("handles %i %s", async (status, code, expectedEvents) => {
   const { session, events } = createSignedInSession();

@@ -15,7 +15,7 @@ export type SyncPage = Schemas["SyncPage"];
 /** "won" when the write replaced another device's edit; "lost" when that edit was kept. */
 export type Conflict = Schemas["SavedQuotation"]["conflict"];
 
-export type SavedDocument<Type extends DocumentType> = DocumentByType[Type] & {
+type SavedDocument<Type extends DocumentType> = DocumentByType[Type] & {
   conflict: Conflict;
 };
 

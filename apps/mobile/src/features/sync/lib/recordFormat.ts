@@ -1,5 +1,5 @@
 /** Converts the value of a record in `tableName` from one format version to the next. */
-export type Migration = (value: unknown, tableName: string) => unknown;
+type Migration = (value: unknown, tableName: string) => unknown;
 
 /**
  * `MIGRATIONS[n]` converts format `n + 1` to format `n + 2`. Append one whenever a stored shape
