@@ -35,7 +35,7 @@ interface CardSegmentProps {
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
   return (
     <View
-      className={`overflow-hidden border-gray-5 border-x border-b bg-card ${isFirst ? "rounded-t-2xl border-t" : ""} ${isLast ? "rounded-b-2xl" : ""}`}
+      className={`overflow-hidden border-gray-5 border-x border-t bg-card ${isFirst ? "rounded-t-2xl" : ""} ${isLast ? "rounded-b-2xl border-b" : ""}`}
     >
       {children}
     </View>

@@ -1,4 +1,5 @@
 import { useRef, useState } from "react";
+import { useDialogStore } from "@/components/overlay/dialogs";
 import { showErrorToast } from "@/components/overlay/toasts";
 
 export type PressAction = () => unknown;
@@ -11,6 +12,8 @@ export function usePressAction(action: PressAction | undefined) {
   const [isPending, setIsPending] = useState(false);
   // State is too late for a second tap that arrives before the next render.
   const isPendingRef = useRef(false);
+  // An action that waits for the member's answer is not loading.
+  const isWaitingForDialog = useDialogStore(({ dialog }) => isPending && dialog !== null);
 
   async function handlePress(): Promise<void> {
     if (isPendingRef.current) {
@@ -31,5 +34,5 @@ export function usePressAction(action: PressAction | undefined) {
     }
   }
 
-  return { handlePress, isPending };
+  return { handlePress, isPending: isPending && !isWaitingForDialog };
 }

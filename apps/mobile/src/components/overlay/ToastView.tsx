@@ -6,7 +6,7 @@ import { AccessibilityInfo, Pressable, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/Icon";
-import { hideToast, showErrorToast, type Toast } from "@/components/overlay/toasts";
+import { hideToast, showErrorToast, type Toast, useToastStore } from "@/components/overlay/toasts";
 import { Text } from "@/components/Text";
 import { FLOATING_SHADOW } from "@/lib/theme";
 
@@ -27,6 +27,7 @@ async function runAction(action: () => unknown): Promise<void> {
 
 export function ToastView({ toast }: { toast: Toast }) {
   const insets = useSafeAreaInsets();
+  const extraOffset = useToastStore((state) => state.extraOffset);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -38,7 +39,12 @@ export function ToastView({ toast }: { toast: Toast }) {
 
   return (
     <KeyboardStickyView
-      style={{ position: "absolute", left: 16, right: 16, bottom: insets.bottom + BOTTOM_OFFSET }}
+      style={{
+        position: "absolute",
+        left: 16,
+        right: 16,
+        bottom: insets.bottom + BOTTOM_OFFSET + extraOffset,
+      }}
     >
       <View
         role="status"

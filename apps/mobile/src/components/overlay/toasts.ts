@@ -7,7 +7,13 @@ export interface Toast {
   actions?: readonly { label: string; onPress: () => unknown }[];
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The height of the focused screen's floating action, which a toast must not cover. */
+  extraOffset: number;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, extraOffset: 0 }));
 
 /** Replaces the current toast. */
 export function showToast(toast: Toast): void {

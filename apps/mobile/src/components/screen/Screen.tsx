@@ -4,12 +4,12 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BottomInsetContext, ScreenNoticeContext } from "@/components/screen/contexts";
+import { FLOATING_ACTION_HEIGHT, FloatingAction } from "@/components/screen/FloatingAction";
 import { ScreenHeader, type ScreenHeaderProps } from "@/components/screen/ScreenHeader";
 import { useTabBarInset } from "@/components/TabBar";
 import { applyOpacity, usePalette } from "@/lib/theme";
 
 const HEADER_FADE_HEIGHT = 12;
-const FLOATING_ACTION_HEIGHT = 64;
 
 interface ScreenProps extends ScreenHeaderProps {
   /** Pinned below the title: a segmented control, chips or a search field. */
@@ -51,9 +51,7 @@ export function Screen({ controls, footer, floatingAction, children, ...header }
           }}
         />
         {floatingAction ? (
-          <View className="absolute right-4" style={{ bottom: bottomInset + 12 }}>
-            {floatingAction}
-          </View>
+          <FloatingAction bottomInset={bottomInset}>{floatingAction}</FloatingAction>
         ) : null}
       </View>
       {footer ? (

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import { StatusBar } from "expo-status-bar";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "@/components/Text";
@@ -11,13 +11,11 @@ import { applyOpacity, PALETTES } from "@/lib/theme";
 import pendantPhoto from "../../../../assets/sign-in.jpg";
 
 const { background } = PALETTES.dark;
-const PHOTO_HEIGHT_FRACTION = 0.58;
 /** Keeps the Sign in button above the keyboard while either field has focus. */
 const KEYBOARD_BOTTOM_OFFSET = 170;
 
 export function SignInScreen() {
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
   return (
     <ThemeScope scheme="dark">
       <StatusBar style="light" />
@@ -26,23 +24,22 @@ export function SignInScreen() {
         keyboardShouldPersistTaps="handled"
         bounces={false}
         style={{ backgroundColor: background }}
-        contentContainerStyle={{ flexGrow: 1, justifyContent: "flex-end" }}
+        contentContainerStyle={{ flexGrow: 1 }}
       >
-        <View
-          className="absolute inset-x-0 top-0"
-          style={{ height: height * PHOTO_HEIGHT_FRACTION }}
-        >
-          <Image source={pendantPhoto} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+        <View className="min-h-48 grow">
+          <Image
+            source={pendantPhoto}
+            contentPosition="top"
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
           <LinearGradient
             colors={[applyOpacity(background, 0.2), applyOpacity(background, 0), background]}
-            locations={[0, 0.5, 1]}
+            locations={[0, 0.55, 1]}
             style={StyleSheet.absoluteFill}
           />
         </View>
-        <View
-          className="gap-6 px-6"
-          style={{ paddingTop: height * 0.3, paddingBottom: insets.bottom + 24 }}
-        >
+        <View className="-mt-10 gap-5 px-6" style={{ paddingBottom: insets.bottom + 20 }}>
           <View>
             <Text role="heading" variant="wordmark">
               Candela

@@ -37,7 +37,7 @@ export function ProductRow({ product, detail, trailing, onPress, onOpen }: Produ
           <Text weight="medium" numberOfLines={2}>
             {product.name}
           </Text>
-          <View className="flex-row items-center justify-between gap-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="caption" tone="secondary" numberOfLines={1} className="shrink">
               {detail ?? product.modelNo}
             </Text>

@@ -17,7 +17,7 @@ const TILE_ICONS = new Map<string, IconSource>([
 function SpecTile({ spec, icon }: { spec: Spec; icon: IconSource }) {
   const swatchColor = spec.label === "CCT" ? getCctColor(spec.value) : null;
   return (
-    <Card accessible className="flex-1 gap-0.5 px-3 py-2.5">
+    <Card accessible className="flex-1 gap-0.5 py-2.5 pr-1 pl-3">
       <View className="flex-row items-center gap-1">
         <Icon source={icon} size={14} tone="secondary" />
         <Text variant="footnote" tone="secondary" className="shrink">

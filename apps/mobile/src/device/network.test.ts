@@ -1,0 +1,23 @@
+import NetInfo from "@react-native-community/netinfo";
+import { createNetwork } from "./network";
+
+jest.mock("@react-native-community/netinfo", () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+}));
+
+it("turns off the reachability probe", () => {
+  createNetwork();
+  expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+});
+
+it.each([
+  [true, true],
+  [false, false],
+  [null, true],
+])("reports isConnected=%s as %s", (isConnected, expected) => {
+  const listener = jest.fn();
+  createNetwork().subscribe(listener);
+  NetInfo.addEventListener.mock.lastCall[0]({ isConnected, isInternetReachable: false });
+  expect(listener).toHaveBeenCalledWith(expected);
+});
