@@ -1,4 +1,3 @@
-import { UserFacingError } from "@/api/errors";
 import type { Clock } from "./clock";
 import {
   applyEdit,
@@ -9,21 +8,11 @@ import {
   type WritableType,
 } from "./documents";
 import type { LocalStore } from "./localStore";
-
-// Android cannot read back a stored value above 2 MB, and a character takes up to 3 bytes.
-const MAX_DOCUMENT_BYTES = 1_900_000;
+import { MAX_EDIT_BYTES } from "./recordTable";
 
 export type DocumentUpdater<Type extends WritableType> = (
   previous: DocumentByType[Type] | undefined,
 ) => DocumentByType[Type];
-
-export function checkStoredSize(value: unknown): void {
-  const text = JSON.stringify(value);
-  if (text.length * 3 <= MAX_DOCUMENT_BYTES) return;
-  if (new TextEncoder().encode(text).length > MAX_DOCUMENT_BYTES) {
-    throw new UserFacingError("This is too large to save. Split it into two quotations.");
-  }
-}
 
 /** Applies `update` to the visible document and queues the result, unless nothing changed. */
 export function editDocument<Type extends WritableType>(
@@ -48,9 +37,8 @@ export function editDocument<Type extends WritableType>(
       version: hasContentEdit ? Math.min(edited.version, previous?.version ?? 0) : previous.version,
       updatedAt: hasContentEdit ? clock.createTimestamp(previous?.updatedAt) : previous.updatedAt,
     };
-    checkStoredSize(document);
     changedKeys.add(key);
-    await store.queue.addWrite({ type, document, hasContentEdit, hasStateEdit });
+    await store.queue.addWrite({ type, document, hasContentEdit, hasStateEdit }, MAX_EDIT_BYTES);
     return document;
   });
 }

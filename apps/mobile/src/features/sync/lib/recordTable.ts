@@ -4,6 +4,9 @@ import { decodeRecord, encodeRecord } from "./recordFormat";
 
 const READ_BATCH_SIZE = 100;
 
+/** The limit on what the user saves. Android cannot read back a stored value above 2 MB. */
+export const MAX_EDIT_BYTES = 1_900_000;
+
 export class StorageError extends UserFacingError {
   override name = "StorageError";
 
@@ -16,6 +19,15 @@ export class StorageError extends UserFacingError {
 
 function throwStorageError(cause: unknown): never {
   throw new StorageError(cause);
+}
+
+function encodeWithinLimit(value: unknown, maxByteCount: number): string {
+  const text = encodeRecord(value);
+  // A UTF-16 code unit takes at most 3 bytes in UTF-8, so most texts need no conversion.
+  if (text.length * 3 > maxByteCount && new TextEncoder().encode(text).length > maxByteCount) {
+    throw new UserFacingError("This is too large to save. Split it into two quotations.");
+  }
+  return text;
 }
 
 /** A map that is held in memory and stored under one key per record. Memory follows the disk. */
@@ -46,10 +58,15 @@ export class RecordTable<Value> {
     }
   }
 
-  async setRecords(entries: readonly (readonly [string, Value])[]): Promise<void> {
+  async setRecords(
+    entries: readonly (readonly [string, Value])[],
+    maxByteCount = Number.POSITIVE_INFINITY,
+  ): Promise<void> {
     if (entries.length === 0) return;
     await this.storage
-      .setItems(entries.map(([key, value]) => [this.prefix + key, encodeRecord(value)]))
+      .setItems(
+        entries.map(([key, value]) => [this.prefix + key, encodeWithinLimit(value, maxByteCount)]),
+      )
       .catch(throwStorageError);
     for (const [key, value] of entries) {
       this.valueByKey.set(key, value);
@@ -57,8 +74,8 @@ export class RecordTable<Value> {
     }
   }
 
-  setRecord(key: string, value: Value): Promise<void> {
-    return this.setRecords([[key, value]]);
+  setRecord(key: string, value: Value, maxByteCount?: number): Promise<void> {
+    return this.setRecords([[key, value]], maxByteCount);
   }
 
   async removeRecords(keys: Iterable<string>): Promise<void> {

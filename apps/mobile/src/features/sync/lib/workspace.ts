@@ -11,9 +11,10 @@ import {
   getDocumentKey,
   type WritableType,
 } from "./documents";
-import { checkStoredSize, type DocumentUpdater, editDocument } from "./editDocument";
+import { type DocumentUpdater, editDocument } from "./editDocument";
 import { LocalStore } from "./localStore";
 import { loadTables } from "./records";
+import { MAX_EDIT_BYTES } from "./recordTable";
 import { SyncEngine } from "./syncEngine";
 import { startScheduler } from "./syncScheduler";
 import { buildSyncStatus, listIssues, type SyncStatus } from "./syncStatus";
@@ -142,8 +143,7 @@ function createWorkspace(store: LocalStore, options: WorkspaceOptions) {
         const value = update instanceof Function ? update(previous) : update;
         if (value === undefined) return localValues.removeRecords([key]);
         if (value === previous) return;
-        checkStoredSize(value);
-        await localValues.setRecord(key, value);
+        await localValues.setRecord(key, value, MAX_EDIT_BYTES);
       }),
 
     getNow: (): Date => new Date(clock.getTime()),

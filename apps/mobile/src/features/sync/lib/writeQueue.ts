@@ -82,16 +82,17 @@ export class WriteQueue {
     return this.attemptedWriteIds.has(write.writeId);
   }
 
-  async addWrite(write: NewWrite): Promise<void> {
+  async addWrite(write: NewWrite, maxByteCount?: number): Promise<void> {
     const lastWrite = this.getWrites(getWriteKey(write)).at(-1);
     const replaced =
       lastWrite && (lastWrite.rejection || !this.wasAttempted(lastWrite)) ? lastWrite : undefined;
-    await this.storeWrite({
+    const queuedWrite = {
       ...combineEdits(replaced, write),
       sequence: replaced?.sequence ?? ++this.lastSequence,
       writeId: this.createUuid(),
       rejection: null,
-    });
+    };
+    await this.storeWrite(queuedWrite, maxByteCount);
     this.additionCount += 1;
   }
 
@@ -116,8 +117,8 @@ export class WriteQueue {
     }
   }
 
-  private async storeWrite(write: QueuedWrite): Promise<void> {
-    await this.table.setRecord(String(write.sequence), write);
+  private async storeWrite(write: QueuedWrite, maxByteCount?: number): Promise<void> {
+    await this.table.setRecord(String(write.sequence), write, maxByteCount);
     const key = getWriteKey(write);
     const writes = [...this.getWrites(key)];
     const index = writes.findIndex(({ sequence }) => sequence === write.sequence);
