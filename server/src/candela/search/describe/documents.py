@@ -54,7 +54,7 @@ class Document:
     model_key: str
     terms: dict[str, float]
     """Word keys, phrase keys and concept terms, each with its weight in (0, 1]."""
-    words: frozenset[str]
+    words: tuple[str, ...]
     intervals: Intervals
 
 
@@ -192,4 +192,4 @@ def analyze_product(product: ProductText) -> Document:
     if "ø" in product.dimensions.lower():
         terms.setdefault(get_concept_term("round"), SECONDARY_SPEC_WEIGHT)
     model_key = normalize_model_number(product.model_no)
-    return Document(product.id, model_key, terms, frozenset(words), intervals)
+    return Document(product.id, model_key, terms, tuple(words), intervals)

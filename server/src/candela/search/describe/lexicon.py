@@ -69,19 +69,33 @@ def _split_phrases(phrase_list: str) -> list[list[str]]:
 class Lexicon:
     def __init__(self) -> None:
         grammar = _read_table("grammar")
+        tables = {group: _read_table(group) for group in get_args(Group)}
         self.numbers: dict[str, str] = {
             word: str(value) for word, value in grammar["numbers"].items()
         }
+        phrase_lists = [
+            table.get(field_name, "")
+            for group_tables in tables.values()
+            for table in group_tables.values()
+            for field_name in ("phrases", "hints")
+        ] + [grammar[role] for role in get_args(Role)]
+        self.words = {word for phrase in _split_phrases(",".join(phrase_lists)) for word in phrase}
+        light_words = {word for (word,) in _split_phrases(grammar["light"])}
+        self._keys_by_word = {word: word for word in self.words} | self.numbers
+        self._keys_by_word |= dict.fromkeys(light_words, "light")
+        # The shortest word of each stem comes last, and so represents the stem's other forms.
+        self._keys_by_stem = {
+            stem_word(word): self._keys_by_word[word]
+            for word in sorted(self.words, key=lambda word: (-len(word), word))
+        }
         self.concepts: dict[str, Concept] = {}
-        self.words: set[str] = set(self.numbers)
-        self._light_stems = {stem_word(word) for (word,) in _split_phrases(grammar["light"])}
         self._entries: dict[str, Entry] = {}
         self._keys_by_compound: dict[str, str] = {}
         for role in get_args(Role):
             for entry in self._register_phrases(grammar[role]):
                 entry.role = entry.role or role
-        for group in get_args(Group):
-            for name, table in _read_table(group).items():
+        for group, group_tables in tables.items():
+            for name, table in group_tables.items():
                 self._register_concept(name, group, table)
 
     def _register_concept(self, name: str, group: Group, table: dict[str, Any]) -> None:
@@ -102,15 +116,20 @@ class Lexicon:
     def _register_phrases(self, phrase_list: str) -> Iterator[Entry]:
         for tokens in _split_phrases(phrase_list):
             key = " ".join(map(self.get_key, tokens))
-            self.words.update(tokens)
             if len(compound := "".join(tokens)) >= 6:
-                self._keys_by_compound.setdefault(stem_word(compound), key)
+                self._keys_by_compound.setdefault(compound.removesuffix("s"), key)
             yield self._entries.setdefault(key, Entry())
 
     def get_key(self, token: str) -> str:
-        """Return the form under which `token` is indexed."""
-        stem = stem_word(self.numbers.get(token, token))
-        return "light" if stem in self._light_stems else stem
+        """Return the form under which `token` is indexed.
+
+        Vocabulary words are not stemmed, which would merge "colour" with "colourful".
+        """
+        key = self._keys_by_word.get(token) or self._keys_by_word.get(token.removesuffix("s"))
+        if key:
+            return key
+        stem = stem_word(token)
+        return self._keys_by_stem.get(stem, stem)
 
     def has_key(self, key: str) -> bool:
         return key in self._entries or key in self._keys_by_compound
@@ -125,7 +144,8 @@ class Lexicon:
                 key = " ".join(keys[start:end])
                 if key not in self._entries and end - start <= 2:
                     # Compounds are written both ways: "bed side", "tablelamp".
-                    key = self._keys_by_compound.get(stem_word("".join(tokens[start:end])), key)
+                    compound = "".join(tokens[start:end]).removesuffix("s")
+                    key = self._keys_by_compound.get(compound, key)
                 if key in self._entries:
                     break
             entry = self._entries.get(key, _EMPTY_ENTRY)

@@ -1,0 +1,1 @@
+"""The image processing behind Scan. It knows nothing of the database or HTTP."""

@@ -1,0 +1,47 @@
+"""Turns similarities into the products and scores that Scan shows."""
+
+from collections.abc import Sequence
+from functools import partial
+from uuid import UUID
+
+import numpy as np
+from numpy.typing import NDArray
+
+from candela.search.hits import MAX_HIT_COUNT, Hit, select_top_indices
+from candela.search.scan.arrays import Floats
+from candela.search.scan.parallel import map_in_parallel
+from candela.search.scan.query import QueryDescription
+from candela.search.scan.similarity import Signature, measure_margins, score_windows
+
+SHORTLIST_SIZE = 100
+MIN_LAMP_PROBABILITY = 0.15
+LAMP_SCORE_FACTOR = 0.75
+"""Lowers the required score when the model recognizes a lamp in the photo."""
+MIN_LISTED_SCORE = 0.1
+# The same product in a room typically has a margin of 0.2 to 0.35, and its own packshot 0.55.
+MARGINS = (0, 0.13, 0.2, 0.28, 0.36, 0.6)
+SCORES = (0, 0.45, 0.68, 0.86, 0.95, 1)
+
+
+def select_shortlist(query: QueryDescription, embeddings: Floats) -> NDArray[np.intp]:
+    halves = map_in_parallel(partial(score_windows, query), np.array_split(embeddings, 2))
+    return select_top_indices(np.concatenate(halves), SHORTLIST_SIZE)
+
+
+def rank_products(
+    query: QueryDescription, candidates: Sequence[tuple[UUID, Signature]], min_score: float
+) -> list[Hit]:
+    """Return each product once, by its best photo, or nothing if none reaches `min_score`."""
+    if not candidates:
+        return []
+    margins = measure_margins(query, [signature for _, signature in candidates])
+    scores = np.interp(margins, MARGINS, SCORES)
+    shows_lamp = query.lamp_probability >= MIN_LAMP_PROBABILITY
+    if scores.max() < min_score * (LAMP_SCORE_FACTOR if shows_lamp else 1):
+        return []
+    hits: dict[UUID, Hit] = {}
+    for index in np.argsort(-margins, kind="stable"):
+        product_id = candidates[index][0]
+        if scores[index] >= MIN_LISTED_SCORE:
+            hits.setdefault(product_id, Hit(product_id, float(scores[index])))
+    return list(hits.values())[:MAX_HIT_COUNT]
