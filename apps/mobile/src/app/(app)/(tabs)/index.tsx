@@ -1,3 +1,3 @@
-import { CatalogScreen } from "@/features/catalog/components/CatalogScreen";
+import { SearchScreen } from "@/features/search/components/SearchScreen";
 
-export default CatalogScreen;
+export default SearchScreen;

@@ -1,18 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
-import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import type { Product } from "@/api/types";
-import { CardSegment } from "@/components/Card";
 import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/SearchField";
 import { SectionHeader } from "@/components/Section";
-import { SkeletonRows } from "@/components/Skeleton";
 import { ModalSheet } from "@/components/sheet/ModalSheet";
 import { useDocuments } from "@/features/sync/hooks/useDocuments";
 import { useModelSearch } from "../hooks/useModelSearch";
 import { getModelIndex } from "../lib/modelSearch";
-import { ModelMatchRow } from "./ModelMatchRow";
+import { ModelMatchRow } from "./model/ModelMatchRow";
+import { NoModelMatch } from "./model/NoModelMatch";
 
 interface ProductPickerSheetProps {
   title?: string;
@@ -21,7 +19,7 @@ interface ProductPickerSheetProps {
   /** Pinned below the search field. */
   header?: ReactNode;
   footer?: ReactNode;
-  /** Rendered below a product's price. */
+  /** Rendered at the end of a product's row. */
   renderAccessory?: (product: Product) => ReactNode;
   /** The sheet stays open; unmount it here to pick only one product. */
   onSelect: (product: Product) => void;
@@ -48,20 +46,6 @@ export function ProductPickerSheet({
   const search = useModelSearch(query);
   const matches = query.trim() === "" ? allMatches : search.matches;
 
-  function renderEmptyState() {
-    if (search.status === "pending") return <SkeletonRows rowCount={3} />;
-    if (products.length === 0) {
-      return <EmptyState title="No products yet" message="An admin adds them in Catalog admin." />;
-    }
-    return (
-      <EmptyState
-        icon={MagnifyingGlassIcon}
-        title="No such product"
-        message="Check the model number, or try a word from its name."
-      />
-    );
-  }
-
   return (
     <ModalSheet title={title} subtitle={subtitle} layout="full" footer={footer} onClose={onClose}>
       <View className="gap-2 px-4 py-3">
@@ -81,15 +65,24 @@ export function ProductPickerSheet({
             <SectionHeader title="Did you mean" />
           ) : null
         }
-        ListEmptyComponent={renderEmptyState()}
-        renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === matches.length - 1}>
-            <ModelMatchRow
-              match={item}
-              accessory={renderAccessory?.(item.product)}
-              onPress={() => onSelect(item.product)}
+        ListEmptyComponent={
+          products.length === 0 ? (
+            <EmptyState
+              title="No lights yet"
+              message="They appear here once your admin adds them."
             />
-          </CardSegment>
+          ) : (
+            <NoModelMatch isPending={search.status === "pending"} />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <ModelMatchRow
+            match={item}
+            isFirst={index === 0}
+            isLast={index === matches.length - 1}
+            trailing={renderAccessory?.(item.product)}
+            onPress={() => onSelect(item.product)}
+          />
         )}
       />
     </ModalSheet>
