@@ -38,11 +38,12 @@ export async function startServer(options: ServerOptions): Promise<ChildProcess[
   const { host, port, isEmpty, stdio } = options;
   const environment = {
     CORS_ORIGINS: "*",
-    SCAN_MODEL_PATH: existsSync(path.join(DEV_DIRECTORY, "scan_model.py")) ? SCAN_MODEL_PATH : "",
+    // An empty value turns Scan off.
+    SCAN_MODEL_PATH: process.env.SCAN_MODEL_PATH ?? SCAN_MODEL_PATH,
     ...options.environment,
   };
   mkdirSync(LOCAL_DIRECTORY, { recursive: true });
-  if (!existsSync(SCAN_MODEL_PATH) && existsSync(path.join(DEV_DIRECTORY, "scan_model.py"))) {
+  if (environment.SCAN_MODEL_PATH === SCAN_MODEL_PATH && !existsSync(SCAN_MODEL_PATH)) {
     await runDevScript("scan_model.py", [SCAN_MODEL_PATH]);
   }
   await runDevScript("demo/prepare.py", isEmpty ? ["--empty"] : [], environment);

@@ -33,7 +33,7 @@ test("sync status with a rejected and a waiting change", async ({ page }) => {
     }),
   );
   await openTab(page, "Catalog");
-  await page.getByRole("button", { name: "OV-FA200" }).click({ delay: 900 });
+  await page.getByRole("button", { name: "OV-CR03" }).click({ delay: 900 });
   await openTab(page, "Basket");
   await page.getByRole("button", { name: "Convert to quotation" }).click();
   await expect(page.getByRole("button", { name: "Share link" })).toBeVisible();

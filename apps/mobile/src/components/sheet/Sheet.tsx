@@ -94,7 +94,7 @@ export function Sheet({
       >
         <Animated.View style={[layout === "content" ? styles.fitted : styles.filled, panelStyle]}>
           <View
-            className="shrink grow overflow-hidden rounded-t-[28px] bg-background"
+            className="shrink grow overflow-hidden rounded-t-[28px] border-gray-5 border-t bg-background"
             style={{ paddingBottom: footer ? 0 : insets.bottom }}
           >
             {dragArea}

@@ -47,14 +47,16 @@ function renderSummary({ quotation, customer, company }: QuotationDocument): Htm
 
 function renderItem(item: QuoteItem, serialNumber: number, assets: PdfAssets): Html {
   const identifiers = [item.brand, item.modelNoSnapshot, item.hsnCode && `HSN ${item.hsnCode}`];
-  const specs = selectClientSpecs(item.specs).map(({ label, value }) => `${label}: ${value}`);
+  const specs = selectClientSpecs(item.specs).map(
+    ({ label, value }) => html`<span><span class="muted">${label}:</span> ${value}</span> `,
+  );
   return html`<tr>
     <td class="muted">${serialNumber}</td>
     <td>${item.imageUrls.length > 0 && renderPhoto(item.imageUrls[0], assets)}</td>
     <td class="description">
       <b>${item.nameSnapshot}</b>
       <p>${joinDetails(identifiers)}</p>
-      <p class="specs muted">${joinDetails(specs)}</p>
+      <p class="specs">${specs}</p>
       ${item.note && html`<p class="note lines">${item.note}</p>`}
     </td>
     <td class="amount">${item.qty}</td>

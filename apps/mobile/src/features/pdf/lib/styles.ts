@@ -2,7 +2,10 @@ import { PALETTES } from "@/lib/theme";
 
 const { gray, accent, success, packshot } = PALETTES.light;
 
-/** The @page margins equal those that the printer adapter passes to iOS. */
+/**
+ * The @page margins equal those that the printer adapter passes to iOS. Inter's tabular and
+ * contextual glyphs stay off: in a PDF they cannot be searched or copied.
+ */
 export const BASE_STYLES = `
 @page {
   size: A4;
@@ -10,12 +13,12 @@ export const BASE_STYLES = `
   @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 7.5pt Inter, sans-serif; color: ${gray[10]}; }
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }
-body { font: 8.5pt/1.45 Inter, sans-serif; color: ${gray[12]}; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { font: 8.5pt/1.45 Inter, sans-serif; color: ${gray[12]}; font-variant-ligatures: none; text-rendering: geometricPrecision; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 h1, h2 { font-family: "Instrument Serif", serif; font-weight: 400; line-height: 1.1; }
 b, th { font-weight: 600; }
 .muted { color: ${gray[10]}; }
 .lines { white-space: pre-line; }
-.label { margin-bottom: 3pt; font-size: 7pt; font-weight: 600; letter-spacing: 0.06em; text-transform: uppercase; color: ${gray[10]}; }
+.label { margin-bottom: 3pt; font-size: 7pt; font-weight: 600; text-transform: uppercase; color: ${gray[10]}; }
 .photo { display: block; object-fit: cover; object-position: top; border-radius: 6pt; background: ${packshot}; }
 .letterhead { display: flex; justify-content: space-between; gap: 24pt; padding-bottom: 14pt; border-bottom: 1.5pt solid ${accent[9]}; }
 .brand { display: flex; align-items: center; gap: 10pt; }
@@ -30,16 +33,18 @@ export const QUOTATION_STYLES = `
 .summary h1 { margin-bottom: 4pt; font-size: 26pt; }
 .facts { flex: none; align-self: flex-start; min-width: 180pt; padding: 9pt 12pt; border-radius: 8pt; background: ${gray[2]}; }
 .pair { display: flex; justify-content: space-between; gap: 16pt; padding: 1.5pt 0; }
-.amount { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
+.amount { text-align: right; white-space: nowrap; }
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; }
-th { padding: 0 0 5pt 10pt; border-bottom: 0.75pt solid ${gray[12]}; font-size: 7pt; letter-spacing: 0.06em; text-align: left; text-transform: uppercase; white-space: nowrap; }
+th { padding: 0 0 5pt 10pt; border-bottom: 0.75pt solid ${gray[12]}; font-size: 7pt; text-align: left; text-transform: uppercase; white-space: nowrap; }
 td { padding: 7pt 0 7pt 10pt; border-bottom: 0.5pt solid ${gray[5]}; vertical-align: top; }
 th:first-child, td:first-child { padding-left: 0; white-space: nowrap; }
-td .photo { width: 54pt; height: 54pt; }
+td .photo { width: 68pt; height: 68pt; }
 .description { width: 100%; }
 .description b { font-size: 9.5pt; }
-.specs { margin-top: 2pt; font-size: 7.5pt; }
+.specs { margin-top: 2pt; font-size: 7.5pt; line-height: 1.35; }
+.specs > span { display: inline-block; margin-right: 6pt; }
+.facts .amount { font-weight: 600; }
 .note { margin-top: 3pt; padding-left: 6pt; border-left: 1.5pt solid ${accent[9]}; }
 .saving { color: ${success}; }
 .room { break-after: avoid; }
@@ -54,11 +59,11 @@ td .photo { width: 54pt; height: 54pt; }
 
 export const LOOKBOOK_STYLES = `
 h1 { margin: 18pt 0 2pt; font-size: 30pt; }
-.light { display: flex; gap: 20pt; padding-top: 16pt; break-inside: avoid; }
-.light .photo { flex: none; width: 196pt; height: 196pt; border-radius: 10pt; }
+.light { display: flex; gap: 20pt; padding-top: 14pt; break-inside: avoid; }
+.light .photo { flex: none; width: 184pt; height: 184pt; border-radius: 10pt; }
 .details { flex: 1; }
 .light h2 { margin: 2pt 0 6pt; font-size: 18pt; }
-.spec { display: flex; justify-content: space-between; gap: 16pt; padding: 1.2pt 0; border-top: 0.5pt solid ${gray[4]}; font-size: 8pt; }
+.spec { display: flex; justify-content: space-between; gap: 16pt; padding: 0.8pt 0; border-top: 0.5pt solid ${gray[4]}; font-size: 8pt; }
 .spec :first-child { flex: none; max-width: 45%; }
 .spec :last-child { text-align: right; }
 `;
