@@ -94,7 +94,7 @@ test("editor", async ({ page }) => {
 
   await getButton(page, "More actions").click();
   await getButton(page, "Reorder items").click();
-  await page.getByText("Living room").scrollIntoViewIfNeeded();
+  await getButton(page, "Move Living room down").scrollIntoViewIfNeeded();
   await capture(page, "editor-reorder");
 });
 

@@ -3,9 +3,7 @@ import { buildCustomer, buildQuotation } from "@dev/fake-api/builders";
 import type { Locator, Page } from "@playwright/test";
 import type { Customer, Quotation, QuoteItem } from "@/api/types";
 import { createItemFromProduct } from "@/features/quotations/lib/items";
-import type { createClient } from "./api";
-
-type Client = Awaited<ReturnType<typeof createClient>>;
+import type { Client } from "./links";
 
 interface QuotationInput extends Partial<Omit<Quotation, "items">> {
   customer?: Partial<Customer>;
