@@ -1,13 +1,11 @@
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { QuoteItem } from "@/api/types";
 import { Text } from "@/components/Text";
 import { formatRupees, formatRupeesShort } from "@/lib/money";
 import { joinDetails } from "@/lib/text";
+import { useIsNarrow } from "../hooks/useIsNarrow";
 import { calculateLineTotal } from "../lib/totals";
-
-/** Below this width, at normal text size, the amount moves under the name and details. */
-const MIN_TWO_COLUMN_WIDTH = 360;
 
 // Touches on the text reach the row's button, which lies beneath it.
 const styles = StyleSheet.create({
@@ -41,7 +39,7 @@ interface ItemSummaryProps {
 
 /** The content of an item's row, in the editor and in a read-only quotation. */
 export function ItemSummary({ item, thumbnail, trailing }: ItemSummaryProps) {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const name = (
     <Text weight="medium" numberOfLines={2} className="shrink grow">
       {item.nameSnapshot}
@@ -58,7 +56,7 @@ export function ItemSummary({ item, thumbnail, trailing }: ItemSummaryProps) {
     </Text>
   ) : null;
 
-  if (width / fontScale < MIN_TWO_COLUMN_WIDTH) {
+  if (isNarrow) {
     return (
       <View className="gap-1.5 p-3" style={styles.container}>
         <View className="flex-row gap-3" style={styles.container}>

@@ -28,6 +28,8 @@ export function useLastRoom() {
   }
 
   function setLastRoom(quotationId: string, room: string): void {
+    const lastRoom = workspace.getLocalValue<LastRoom>(LAST_ROOM_KEY);
+    if (lastRoom?.quotationId === quotationId && lastRoom.room === room) return;
     // A failure loses only the preselection, and must not be reported as a failed add.
     workspace.setLocalValue<LastRoom>(LAST_ROOM_KEY, { quotationId, room }).catch(() => undefined);
   }

@@ -1,4 +1,7 @@
-import type { Product, QuoteItem } from "@/api/types";
+import type { QuoteItem } from "@/api/types";
+
+/** The current price of each product, by product id. */
+export type CatalogPrices = ReadonlyMap<string, number>;
 
 export interface PriceChange {
   item: QuoteItem;
@@ -10,12 +13,12 @@ export interface PriceChange {
 /** Returns the items whose product has changed price since it was added or last reviewed. */
 export function findPriceChanges(
   items: readonly QuoteItem[],
-  getProduct: (productId: string) => Product | undefined,
+  catalogPrices: CatalogPrices,
 ): PriceChange[] {
   const changes: PriceChange[] = [];
   for (const item of items) {
     if (item.productId === null || item.catalogPrice === null) continue;
-    const catalogPrice = getProduct(item.productId)?.price;
+    const catalogPrice = catalogPrices.get(item.productId);
     if (catalogPrice === undefined) continue;
     if (catalogPrice === item.catalogPrice || catalogPrice === item.unitPrice) continue;
     changes.push({ item, catalogPrice, isOverridden: item.unitPrice !== item.catalogPrice });

@@ -78,7 +78,7 @@ export function EditorFooter() {
           <UnsavedNotice />
         </View>
         <View className="flex-row gap-2">
-          <Button label="Discard" variant="secondary" onPress={commands.discardChanges} />
+          <Button label="Discard" variant="text" size="small" onPress={commands.discardChanges} />
           <Button label={getSaveLabel(hasLink)} className="flex-1" onPress={commands.saveChanges} />
         </View>
       </>

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { Pressable } from "react-native";
-import { CardSegment } from "@/components/Card";
+import type { QuoteItem } from "@/api/types";
 import { showErrorToast } from "@/components/overlay/toasts";
 import { Stepper } from "@/components/Stepper";
 import { useDevice } from "@/services";
@@ -12,17 +12,22 @@ import { ItemSummary } from "../ItemSummary";
 import { ItemThumbnail } from "../ItemThumbnail";
 import { MoveButtons } from "./MoveButtons";
 
-interface EditorItemRowProps {
-  itemId: string;
-  isFirst: boolean;
-  isLast: boolean;
+function ItemMoveButtons({ item }: { item: QuoteItem }) {
+  const { quotationId } = useEditor();
+  const { editItems } = useQuotationActions();
+  const items = useEditedContent(quotationId, (content) => content.items);
+  const roomItems = items.filter(({ room }) => room === item.room);
+  return (
+    <MoveButtons
+      name={item.nameSnapshot}
+      isFirst={roomItems[0]?.id === item.id}
+      isLast={roomItems.at(-1)?.id === item.id}
+      onMove={(offset) => editItems(quotationId, (current) => moveItem(current, item.id, offset))}
+    />
+  );
 }
 
-export const EditorItemRow = memo(function EditorItemRow({
-  itemId,
-  isFirst,
-  isLast,
-}: EditorItemRowProps) {
+export const EditorItemRow = memo(function EditorItemRow({ itemId }: { itemId: string }) {
   const { quotationId, isReordering, setIsReordering, openSheet } = useEditor();
   const { editItems } = useQuotationActions();
   const { haptics } = useDevice();
@@ -44,7 +49,7 @@ export const EditorItemRow = memo(function EditorItemRow({
 
   const name = item.nameSnapshot;
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
+    <>
       <Pressable
         role="button"
         aria-label={`Edit ${name}`}
@@ -59,14 +64,7 @@ export const EditorItemRow = memo(function EditorItemRow({
         }
         trailing={
           isReordering ? (
-            <MoveButtons
-              name={name}
-              isFirst={isFirst}
-              isLast={isLast}
-              onMove={(offset) =>
-                editItems(quotationId, (items) => moveItem(items, itemId, offset))
-              }
-            />
+            <ItemMoveButtons item={item} />
           ) : (
             // The key clears half-typed text when the list recycles this row for another item.
             <Stepper
@@ -79,6 +77,6 @@ export const EditorItemRow = memo(function EditorItemRow({
           )
         }
       />
-    </CardSegment>
+    </>
   );
 });

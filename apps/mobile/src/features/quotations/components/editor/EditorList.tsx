@@ -1,5 +1,6 @@
 import type { ListRenderItemInfo } from "@shopify/flash-list";
 import { memo } from "react";
+import { CardSegment } from "@/components/Card";
 import { ScreenList } from "@/components/screen/ScreenList";
 import { ScreenScrollView } from "@/components/screen/ScreenScrollView";
 import { useEditor } from "../../hooks/useEditor";
@@ -16,7 +17,9 @@ function renderRow({ item: row }: ListRenderItemInfo<ListRow>) {
   return row.kind === "room" ? (
     <EditorRoomHeading room={row.room} heading={row.heading} isFirst={isFirst} isLast={isLast} />
   ) : (
-    <EditorItemRow itemId={row.itemId} isFirst={isFirst} isLast={isLast} />
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <EditorItemRow itemId={row.itemId} />
+    </CardSegment>
   );
 }
 

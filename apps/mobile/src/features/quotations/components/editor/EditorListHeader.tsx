@@ -4,9 +4,9 @@ import { View } from "react-native";
 import { Banner } from "@/components/Banner";
 import { CustomerCard } from "@/features/customers/components/CustomerCard";
 import { useDocument, useDocumentSelector } from "@/features/sync/hooks/useDocument";
-import { useWorkspace } from "@/features/sync/hooks/useWorkspace";
 import { formatCalendarDate } from "@/lib/dates";
 import { formatQuantity } from "@/lib/text";
+import { useCatalogPrices } from "../../hooks/useCatalogPrices";
 import { useEditedContent } from "../../hooks/useEditedContent";
 import { useEditor } from "../../hooks/useEditor";
 import { useIsExpired } from "../../hooks/useIsExpired";
@@ -15,10 +15,10 @@ import { isAwaitingDecision } from "../../lib/states";
 
 function PriceChangesBanner() {
   const { quotationId, openSheet } = useEditor();
-  const workspace = useWorkspace();
+  const catalogPrices = useCatalogPrices();
   const changeCount = useEditedContent(
     quotationId,
-    ({ items }) => findPriceChanges(items, (id) => workspace.getDocument("products", id)).length,
+    ({ items }) => findPriceChanges(items, catalogPrices).length,
   );
   if (changeCount === 0) return null;
   return (

@@ -5,6 +5,7 @@ import { FormField } from "@/components/FormField";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { Text } from "@/components/Text";
 import { useEditor } from "../../hooks/useEditor";
+import { useIsNarrow } from "../../hooks/useIsNarrow";
 import { useLastRoom } from "../../hooks/useLastRoom";
 import type { ItemFormInput, ItemFormOutput } from "../../lib/forms";
 import { GST_RATES } from "../../lib/limits";
@@ -33,11 +34,12 @@ export function ItemFields({ form, priceHint }: ItemFieldsProps) {
   const { getRooms } = useLastRoom();
   // Read once, because a room name is stored as it is typed.
   const [rooms] = useState(() => getRooms(quotationId));
+  const isNarrow = useIsNarrow();
   const discountPct = useWatch({ control, name: "discountPct" });
   return (
     <>
       <View className="gap-2">
-        <View className="flex-row gap-2">
+        <View className={`flex-row gap-2 ${isNarrow ? "flex-wrap" : ""}`}>
           <FormField
             control={control}
             name="qty"
@@ -64,7 +66,7 @@ export function ItemFields({ form, priceHint }: ItemFieldsProps) {
             placeholder="0"
             inputMode="decimal"
             selectTextOnFocus
-            className="flex-[3.6]"
+            className={isNarrow ? "w-full" : "flex-[3.6]"}
           />
         </View>
         <DiscountChips

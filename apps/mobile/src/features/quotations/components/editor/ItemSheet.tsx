@@ -1,4 +1,3 @@
-import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { View } from "react-native";
 import type { QuoteItem } from "@/api/types";
 import { Button } from "@/components/Button";
@@ -43,7 +42,7 @@ function ItemForm({ item }: { item: QuoteItem }) {
       confirmClose={confirmClose}
       footer={
         <View className="flex-row gap-2">
-          <Button label="Remove" variant="destructive" icon={TrashIcon} onPress={removeAndClose} />
+          <Button label="Remove" variant="destructive" onPress={removeAndClose} />
           <Button
             label={`Done · ${formatRupees(calculateLineTotal(item))}`}
             className="flex-1"

@@ -4,9 +4,9 @@ import { RowGroup } from "@/components/Card";
 import { showToast } from "@/components/overlay/toasts";
 import { SwitchRow } from "@/components/SwitchRow";
 import { ModalSheet } from "@/components/sheet/ModalSheet";
-import { useWorkspace } from "@/features/sync/hooks/useWorkspace";
 import { formatRupeesShort } from "@/lib/money";
 import { formatQuantity, joinDetails } from "@/lib/text";
+import { useCatalogPrices } from "../../hooks/useCatalogPrices";
 import { useEditedContent } from "../../hooks/useEditedContent";
 import { useEditor } from "../../hooks/useEditor";
 import { useQuotationActions } from "../../hooks/useQuotationActions";
@@ -20,11 +20,9 @@ function describePriceChange({ item, catalogPrice, isOverridden }: PriceChange):
 export function PriceChangesSheet() {
   const { quotationId, closeSheet } = useEditor();
   const { editItems } = useQuotationActions();
-  const workspace = useWorkspace();
+  const catalogPrices = useCatalogPrices();
   const items = useEditedContent(quotationId, (content) => content.items);
-  const [changes] = useState(() =>
-    findPriceChanges(items, (id) => workspace.getDocument("products", id)),
-  );
+  const [changes] = useState(() => findPriceChanges(items, catalogPrices));
   const [acceptedIds, setAcceptedIds] = useState(() =>
     changes.filter((change) => !change.isOverridden).map(({ item }) => item.id),
   );

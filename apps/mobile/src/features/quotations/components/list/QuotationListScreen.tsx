@@ -50,23 +50,30 @@ function NewQuotationButton({ isFloating }: { isFloating?: boolean }) {
   );
 }
 
-function NoQuotationsYet() {
+function NoQuotationsScreen({ headerAction }: { headerAction: ReactNode }) {
   const isLoading = useWorkspaceSelector(
     (workspace) => workspace.getSyncStatus().firstSync !== null && workspace.isOnline(),
   );
   return (
-    <ScreenScrollView>
-      {isLoading ? (
-        <SkeletonRows rowCount={5} />
-      ) : (
-        <EmptyState
-          title="No quotations yet"
-          message="Start one here, or add a light from any spec sheet."
-        >
-          <NewQuotationButton />
-        </EmptyState>
-      )}
-    </ScreenScrollView>
+    <Screen
+      title="Quotations"
+      isTab
+      actions={headerAction}
+      floatingAction={isLoading && <NewQuotationButton isFloating />}
+    >
+      <ScreenScrollView>
+        {isLoading ? (
+          <SkeletonRows rowCount={5} />
+        ) : (
+          <EmptyState
+            title="No quotations yet"
+            message="Start one here, or add a light from any spec sheet."
+          >
+            <NewQuotationButton />
+          </EmptyState>
+        )}
+      </ScreenScrollView>
+    </Screen>
   );
 }
 
@@ -102,13 +109,8 @@ export function QuotationListScreen({
     setQuery(null);
   }
 
-  if (quotations.length === 0) {
-    return (
-      <Screen title="Quotations" isTab actions={headerAction}>
-        <NoQuotationsYet />
-      </Screen>
-    );
-  }
+  if (quotations.length === 0) return <NoQuotationsScreen headerAction={headerAction} />;
+
   const isFiltered = filter !== "all" || query !== null;
   return (
     <Screen
