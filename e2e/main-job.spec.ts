@@ -24,7 +24,7 @@ test("a light goes from its spec sheet to a link that the client opens", async (
   await test.step("10% off gives ₹1,800, ₹324 of GST and ₹2,124", async () => {
     await getButton(page, /^Edit Halo 12W/).click();
     await getField(page, "Discount").fill("10");
-    await getButton(page, "Done · ₹1,800.00").click();
+    await getButton(page, "Done · ₹1,800").click();
     await expect(page.getByLabel("Subtotal, ₹1,800.00")).toBeVisible();
     await expect(page.getByLabel("GST 18%, ₹324.00")).toBeVisible();
     await expect(getButton(page, "Total with GST, ₹2,124.00")).toBeVisible();

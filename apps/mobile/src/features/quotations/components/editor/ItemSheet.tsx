@@ -3,7 +3,7 @@ import type { QuoteItem } from "@/api/types";
 import { Button } from "@/components/Button";
 import { FormField } from "@/components/FormField";
 import { ModalSheet } from "@/components/sheet/ModalSheet";
-import { formatRupees, formatRupeesShort } from "@/lib/money";
+import { formatRupeesShort } from "@/lib/money";
 import { joinDetails } from "@/lib/text";
 import { useEditedContent } from "../../hooks/useEditedContent";
 import { useEditor } from "../../hooks/useEditor";
@@ -44,7 +44,7 @@ function ItemForm({ item }: { item: QuoteItem }) {
         <View className="flex-row gap-2">
           <Button label="Remove" variant="destructive" onPress={removeAndClose} />
           <Button
-            label={`Done · ${formatRupees(calculateLineTotal(item))}`}
+            label={`Done · ${formatRupeesShort(calculateLineTotal(item))}`}
             className="flex-1"
             onPress={form.handleSubmit(closeSheet)}
           />

@@ -12,7 +12,7 @@ describe("totals", () => {
 
     await app.press("Edit Halo Downlight");
     await app.fill("Discount", "10");
-    await app.press("Done · ₹1,800.00");
+    await app.press("Done · ₹1,800");
 
     expect(screen.getByLabelText("Subtotal, ₹1,800.00")).toBeOnTheScreen();
     expect(screen.getByLabelText("GST 18%, ₹324.00")).toBeOnTheScreen();

@@ -48,12 +48,12 @@ export function QuotationRow({
         className="h-12 w-12 rounded-xl"
       />
       <View className="flex-1 gap-1">
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-x-2">
           <Text
             weight="medium"
             tone={customerId ? "primary" : "secondary"}
             numberOfLines={2}
-            className="flex-1"
+            className="min-w-[40%] flex-1"
           >
             {customerName}
           </Text>
