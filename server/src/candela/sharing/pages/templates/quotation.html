@@ -11,6 +11,13 @@
       <source media="(min-width: 700px)" srcset="{{ page.hero_image_url }}">
       <img class="hero-image" src="{{ page.hero_image_url | medium }}" alt="" fetchpriority="high">
     </picture>
+    {% else %}
+    <svg class="hero-lamp screen-only" viewBox="0 0 200 200" aria-hidden="true">
+      <radialGradient id="glow"><stop stop-color="#ffb224" stop-opacity=".6"/><stop offset=".4" stop-color="#e0701a" stop-opacity=".2"/><stop offset="1" stop-color="#e0701a" stop-opacity="0"/></radialGradient>
+      <circle cx="100" cy="112" r="130" fill="url(#glow)"/>
+      <circle cx="100" cy="100" r="10" fill="#fff6e0"/>
+      <path d="M100 -200V66M94 72v-6h12v6M62 100a38 28 0 0 1 76 0z" fill="#1b1813" stroke="#d99b22" stroke-width=".8" stroke-linejoin="round"/>
+    </svg>
     {% endif %}
     {{ brand(company) }}
     <div class="print-only letterhead">{{ company_details(company) }}</div>

@@ -17,6 +17,7 @@
   background: var(--background);
   color: var(--text);
   font-family: Inter, system-ui, sans-serif;
+  text-rendering: geometricPrecision;
   -webkit-font-smoothing: antialiased;
   -webkit-text-size-adjust: 100%;
   -webkit-tap-highlight-color: transparent;

@@ -43,6 +43,7 @@
   .secondary-actions,
   .button,
   .caret,
+  .avatar,
   .hero picture,
   .item-details .gallery,
   .product summary,
@@ -104,10 +105,9 @@
     margin: 18px 0 0;
   }
   .quotation footer {
-    padding: 10px 0 0;
+    padding: 4px 0 0;
   }
   .item {
-    position: relative;
     min-height: 92px;
   }
   .item-row {
@@ -145,6 +145,19 @@
   .quotation main > .totals {
     width: 90mm;
     margin-left: auto;
+    padding: 12px 16px;
+  }
+  .contact {
+    padding: 10px 0 0;
+    border-width: 1px 0 0;
+    border-radius: 0;
+  }
+  .contact p {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: baseline;
+    gap: 0 12px;
+    margin: 0;
   }
 
   .lookbook {
@@ -181,6 +194,8 @@
   }
   .closing,
   .lookbook footer {
+    max-width: none;
     margin-top: 16px;
+    text-align: left;
   }
 }

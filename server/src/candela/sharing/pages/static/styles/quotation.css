@@ -12,9 +12,16 @@
   overflow: hidden;
 }
 .hero.plain {
-  gap: 56px;
+  gap: 112px;
   min-height: 0;
-  background: radial-gradient(90% 70% at 80% 0, #6b4e14, #12100d);
+}
+.hero-lamp {
+  position: absolute;
+  top: 8px;
+  right: -24px;
+  z-index: -1;
+  width: 200px;
+  overflow: visible;
 }
 .hero picture {
   position: absolute;
@@ -99,6 +106,7 @@
   background: var(--accent-fill);
   color: var(--body-text);
   font-size: 0.875rem;
+  text-wrap: balance;
 }
 .notice strong {
   color: var(--text);
@@ -186,6 +194,12 @@
     grid-row: 1 / 4;
     height: 100vh;
     padding: 40px 48px 48px;
+  }
+  .hero-lamp {
+    top: 6vh;
+    right: 0;
+    width: 100%;
+    height: 64vh;
   }
   .hero h1 {
     font-size: 4.5rem;
