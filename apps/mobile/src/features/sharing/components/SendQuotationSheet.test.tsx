@@ -2,7 +2,7 @@ import { buildCustomer, buildQuotation, buildQuoteItem } from "@dev/fake-api/bui
 import { renderApp } from "@dev/testing/renderApp";
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
-import { ApiError } from "@/api/errors";
+import { ApiError, createNetworkError } from "@/api/errors";
 
 async function renderQuotation({ customerFields = {}, quotationFields = {} } = {}) {
   const customer = buildCustomer({ name: "Lakeview Villa", ...customerFields });
@@ -38,6 +38,25 @@ it("marks a draft as sent", async () => {
   expect(screen.getByText(app.getUrl(), { exact: false })).toBeOnTheScreen();
 });
 
+it("uploads a pending edit before it shares", async () => {
+  const app = await renderQuotation();
+  const { shareQuotation } = app.api.sharing;
+  const sharedQuantities = [];
+  jest.spyOn(app.api.sharing, "shareQuotation").mockImplementation((id) => {
+    sharedQuantities.push(app.getStored().items[0].qty);
+    return shareQuotation(id);
+  });
+  act(() => router.navigate(`/quotation/${app.getStored().id}`));
+  await app.flushAsyncWork();
+  app.api.failNext("sync.putDocument", createNetworkError());
+  await app.press(/^Increase quantity/);
+  expect(app.getStored().items[0].qty).toBe(1);
+
+  await app.press("Share link");
+
+  expect(sharedQuantities).toEqual([2]);
+});
+
 it.each([
   ["098765-43210", "919876543210"],
   ["+971 50 123 4567", "971501234567"],
@@ -52,7 +71,7 @@ it.each([
   const [address, query] = openUrl.mock.calls[0][0].split("?text=");
   expect(address).toBe(`https://wa.me/${expectedNumber}`);
   expect(decodeURIComponent(query)).toBe(
-    "Hello Lakeview Villa, here is your lighting quotation Q-2027-SM0042 from Test Lighting.\n" +
+    "Hello Lakeview Villa, here is your lighting quotation from Test Lighting (Q-2027-SM0042).\n" +
       `You can see every light, then accept or ask for changes:\n${app.getUrl()}`,
   );
 });

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { getErrorMessage, isConnectionError } from "@/api/errors";
 import { showToast } from "@/components/overlay/toasts";
 import { createLookbookMessage } from "@/features/sharing/lib/messages";
@@ -10,8 +10,6 @@ export function useShareLookbook() {
   const api = useApi();
   const device = useDevice();
   const workspace = useWorkspace();
-  const [isSharing, setIsSharing] = useState(false);
-  // State is too late for a second tap that arrives before the next render.
   const isSharingRef = useRef(false);
 
   /** Never rejects: a failure is shown as a toast. */
@@ -20,7 +18,6 @@ export function useShareLookbook() {
       return;
     }
     isSharingRef.current = true;
-    setIsSharing(true);
     try {
       const { url } = await api.sharing.shareLookbook(productIds);
       const productNames = productIds.flatMap(
@@ -40,9 +37,8 @@ export function useShareLookbook() {
       );
     } finally {
       isSharingRef.current = false;
-      setIsSharing(false);
     }
   }
 
-  return { shareLookbook, isSharing };
+  return { shareLookbook };
 }

@@ -9,7 +9,7 @@ interface QuotationMessageParts {
 export function createQuotationMessage(parts: QuotationMessageParts): string {
   const sender = parts.companyName ? ` from ${parts.companyName}` : "";
   return [
-    `Hello ${parts.customerName}, here is your lighting quotation ${parts.quotationNumber}${sender}.`,
+    `Hello ${parts.customerName}, here is your lighting quotation${sender} (${parts.quotationNumber}).`,
     "You can see every light, then accept or ask for changes:",
     parts.url,
   ].join("\n");
