@@ -1,0 +1,71 @@
+"""Prepares a row's text for matching: repairs OCR confusions and removes tender boilerplate."""
+
+import re
+
+_DIGIT_CONFUSIONS = str.maketrans("OoIl", "0011")
+_MEASURE = re.compile(r"\b[\dIl][\dOoIl]*(?=\s?(?:[wk]|mm|watts?|deg|lm)\b)", re.IGNORECASE)
+_RATING = re.compile(r"\b(?:(?P<ip>[Il1]P)|(?P<cap>GU|E))\s?-?(?P<digits>[\dIl][\dOo])\b")
+_GARBLED_WATT = re.compile(r"(?<=\d)\s?wa(?:[tlnur]?t|tl|u)?\b", re.IGNORECASE)
+_ZERO_IN_WORD = re.compile(r"(?<=[a-z])0(?=[a-z]{2})|(?<=[a-z]{2})0(?=[a-z])")
+_WORK = (
+    r"(?:supply(?:ing)?|providing|[il]nstall(?:ation|ing)?|testing|commissioning|fixing|erection"
+    r"|erecting|laying|fitting(?=\s*(?:,|and|&|of))|design|storage|handling|assembling|mounting"
+    r"|s\.?[il1]\.?t\.?c\.?|[sp]\s?[/&]\s?f)"
+)
+_OPENING = re.compile(
+    rf"^\W*(?:{_WORK}(?:\W+|(?=of))(?:and\s*)?)+(?:in position\s*)?(?:of\s*)?(?:the\s)?",
+    re.IGNORECASE,
+)
+# These clauses describe the work and not the product. Each runs to the end of its sentence.
+_WORK_CLAUSE = re.compile(
+    r"\b(?:i/c|[il]ncl(?:uding|usive of|\.)|complete\s(?:with\sall|in\sall|as)|as\s(?:required|reqd"
+    r"|directed)|as\sper\s(?:the\s)?(?:approved|drawing|spec|direction|instruction|site)"
+    r"|(?:the\s)?(?:quoted\s)?rates?\s(?:to|shall|should)|(?:the\s)?contractor\s(?:to|shall)"
+    r"|(?:approved\s)?makes?\s?:|or\s(?:approved\s)?equi).*?(?:(?<=[a-z]{4})\.(?:\s|$)|$)",
+    re.IGNORECASE,
+)
+_MODEL_CUE = r"(?:cat(?:alog(?:ue)?)?\W*(?:no|ref)|model(?:\W*no)?|code|ref|sku)"
+_REFERENCE = re.compile(rf"\b{_MODEL_CUE}\W+(?:[a-z]+[-\s/]?){{0,3}}\d[\w-]*", re.IGNORECASE)
+_ENDS_WITH_CUE = re.compile(rf"\b{_MODEL_CUE}\W*$", re.IGNORECASE)
+
+
+def repair_text(text: str) -> str:
+    """Correct `2oW`, `1P65` and `c0mplete`, and restore the space after a comma."""
+
+    def repair_measure(match: re.Match[str]) -> str:
+        has_digit = any(map(str.isdigit, match[0]))
+        return match[0].translate(_DIGIT_CONFUSIONS) if has_digit else match[0]
+
+    def repair_rating(match: re.Match[str]) -> str:
+        if not any(map(str.isdigit, match["digits"])):
+            return match[0]
+        return (match["cap"] or "IP") + match["digits"].translate(_DIGIT_CONFUSIONS)
+
+    text = _RATING.sub(repair_rating, _MEASURE.sub(repair_measure, text))
+    text = _GARBLED_WATT.sub(" Watt", text)
+    text = re.sub(r"(?<=\d)[wk]\b", lambda match: match[0].upper(), text)
+    return re.sub(r",(?=[A-Za-z])|(?<=[A-Za-z]),(?=\d)", ", ", _ZERO_IN_WORD.sub("o", text))
+
+
+def remove_boilerplate(text: str) -> str:
+    return _WORK_CLAUSE.sub(", ", _REFERENCE.sub(", ", _OPENING.sub("", text))).strip(" ,")
+
+
+def has_tender_opening(text: str) -> bool:
+    """Whether `text` starts like `Supply and fixing of`."""
+    return _OPENING.match(text) is not None
+
+
+def summarize_text(text: str) -> str:
+    """Drop the opening that most rows share, so that the first words tell the rows apart."""
+    summary = _OPENING.sub("", text).rstrip(" .:-") or text
+    return summary[:1].upper() + summary[1:]
+
+
+def has_model_reference(text: str) -> bool:
+    """Whether `text` cites a model number, as in `Cat. No. DN193B`."""
+    return _REFERENCE.search(text) is not None
+
+
+def ends_with_model_cue(text: str) -> bool:
+    return _ENDS_WITH_CUE.search(text) is not None
