@@ -295,6 +295,15 @@ def test_rows_without_a_usable_quantity_are_kept_empty():
     assert [qty for _, qty in rows] == [24, None, None, None, None, None, None]
 
 
+def test_row_with_a_blank_quantity_is_not_taken_for_a_header():
+    assert read_rows("""
+        Description       Unit   Qty
+        Downlight         Nos     24
+        Wall fitting      Nos
+        Floor lamp        Nos      1
+    """) == [("Downlight", 24), ("Wall fitting", None), ("Floor lamp", 1)]
+
+
 def test_plain_list_without_columns():
     assert read_rows("""
         Lights for the site

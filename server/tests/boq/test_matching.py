@@ -93,6 +93,20 @@ def test_bare_rating_matches_through_its_section(match_row):
     assert match_row("18W", section="RECESSED DOWNLIGHTS") == ("LS-DL18", "sure")
 
 
+@pytest.mark.parametrize("text", ["LED driver for LS-DL12 downlight", "Hook for dome pendant"])
+def test_accessory_is_not_matched_to_the_light_that_it_serves(match_row, text):
+    assert match_row(text) is None
+
+
+def test_long_specification_matches_by_its_opening(match_row):
+    text = (
+        "10 W LED bollard luminaire of extruded aluminium for the lawn, on a concrete foundation"
+        " with bolts, a junction box, a cable gland and a 60 W surge protection device"
+    )
+
+    assert match_row(text)[0] == "1200"
+
+
 def test_ocr_confusions_in_measures_are_repaired():
     assert repair_text("2oW,3oook,1P65,GUl0, 12 Walt") == "20W, 3000K, IP65, GU10, 12 Watt"
 

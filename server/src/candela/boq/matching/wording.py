@@ -6,7 +6,7 @@ _DIGIT_CONFUSIONS = str.maketrans("OoIl", "0011")
 _MEASURE = re.compile(r"\b[\dIl][\dOoIl]*(?=\s?(?:[wk]|mm|watts?|deg|lm)\b)", re.IGNORECASE)
 _RATING = re.compile(r"\b(?:(?P<ip>[Il1]P)|(?P<cap>GU|E))\s?-?(?P<digits>[\dIl][\dOo])\b")
 _GARBLED_WATT = re.compile(r"(?<=\d)\s?wa(?:[tlnur]?t|tl|u)?\b", re.IGNORECASE)
-_ZERO_IN_WORD = re.compile(r"(?<=[a-z])0(?=[a-z]{2})|(?<=[a-z]{2})0(?=[a-z])")
+_DIGIT_IN_WORD = re.compile(r"(?<=[a-z])[01](?=[a-z]{2})|(?<=[a-z]{2})[01](?=[a-z])")
 _WORK = (
     r"(?:supply(?:ing)?|providing|[il]nstall(?:ation|ing)?|testing|commissioning|fixing|erection"
     r"|erecting|laying|fitting(?=\s*(?:,|and|&|of))|design|storage|handling|assembling|mounting"
@@ -24,6 +24,17 @@ _WORK_CLAUSE = re.compile(
     r"|(?:approved\s)?makes?\s?:|or\s(?:approved\s)?equi).*?(?:(?<=[a-z]{4})\.(?:\s|$)|$)",
     re.IGNORECASE,
 )
+# Numbers that would pass for the product's price or beam angle.
+_OTHER_NUMBER = re.compile(
+    r"\(?\bbas(?:ic|e)\s(?:rate|price|cost)[^),]*\)?|\d+\s?(?:deg\w*|°)\s?(?=rotat|tilt|swivel)",
+    re.IGNORECASE,
+)
+_LOWER_BOUND = re.compile(
+    r"\b(?:not\s?less\s?than|min(?:imum|\.)|at\s?least)\s?(?:of\s)?", re.IGNORECASE
+)
+_WATTAGE = re.compile(r"(?:\d+\s?x\s?)?\d+(?:\.\d+)?\s?W(?:atts?)?\b", re.IGNORECASE)
+_MAX_SHORT_WORD_COUNT = 22
+_MIN_OPENING_WORD_COUNT = 7
 _MODEL_CUE = r"(?:cat(?:alog(?:ue)?)?\W*(?:no|ref)|model(?:\W*no)?|code|ref|sku)"
 _REFERENCE = re.compile(rf"\b{_MODEL_CUE}\W+(?:[a-z]+[-\s/]?){{0,3}}\d[\w-]*", re.IGNORECASE)
 _ENDS_WITH_CUE = re.compile(rf"\b{_MODEL_CUE}\W*$", re.IGNORECASE)
@@ -44,11 +55,40 @@ def repair_text(text: str) -> str:
     text = _RATING.sub(repair_rating, _MEASURE.sub(repair_measure, text))
     text = _GARBLED_WATT.sub(" Watt", text)
     text = re.sub(r"(?<=\d)[wk]\b", lambda match: match[0].upper(), text)
-    return re.sub(r",(?=[A-Za-z])|(?<=[A-Za-z]),(?=\d)", ", ", _ZERO_IN_WORD.sub("o", text))
+    return re.sub(
+        r",(?=[A-Za-z])|(?<=[A-Za-z]),(?=\d)",
+        ", ",
+        _DIGIT_IN_WORD.sub(lambda match: "ol"[int(match[0])], text),
+    )
 
 
 def remove_boilerplate(text: str) -> str:
-    return _WORK_CLAUSE.sub(", ", _REFERENCE.sub(", ", _OPENING.sub("", text))).strip(" ,")
+    text = _REFERENCE.sub(", ", _OTHER_NUMBER.sub("", _OPENING.sub("", text)))
+    return _LOWER_BOUND.sub("", _WORK_CLAUSE.sub(", ", text)).strip(" ,")
+
+
+def shorten_specification(description: str) -> str:
+    """Reduce a long specification to its opening clauses and its wattage.
+
+    The later clauses often give the sizes and materials of foundations, cables and boxes.
+    """
+    if len(description.split()) <= _MAX_SHORT_WORD_COUNT:
+        return description
+    opening = ""
+    for clause in re.split(r"(?=[,;]|\.\s|\s(?:with|having|made|suitable|on|for)\s)", description):
+        if len(opening.split()) >= _MIN_OPENING_WORD_COUNT:
+            break
+        opening += clause
+    wattage = _WATTAGE.search(description)
+    return f"{opening}, {wattage[0]}" if wattage else opening
+
+
+def split_purpose(description: str) -> tuple[str, str]:
+    """Split `driver for the downlight` into `driver` and `the downlight`."""
+    head, _, purpose = re.sub(r"(?i)\s(?:suitable\s)?for\s", " for ", description).partition(
+        " for "
+    )
+    return head, purpose
 
 
 def has_tender_opening(text: str) -> bool:

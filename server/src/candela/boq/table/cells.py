@@ -7,7 +7,7 @@ _UNIT = (
     r"(?:n[o0][s5]?|n[o0]'s|numbers?|nr|each|ea|sets?|pcs?|pieces?|units?|pairs?|pts?|p[o0]ints?"
     r"|r\.?\s?m(?:trs?|ts?)?|rnt|r\.?\s?ft|m(?:trs?|ts?|etres?|eters?)?|feet|ft|l\.?\s?s|lump\s?sum"
     r"|l[o0]ts?|j[o0]bs?|kgs?|sq\.?\s?(?:m(?:trs?|t)?|ft)|sft|cum|r[o0]lls?|c[o0]ils?|b[o0]x(?:es)?"
-    r"|pkts?|lengths?)"
+    r"|pkts?|lengths?|item|hrs?)"
 )
 _UNIT_CELL = re.compile(rf"\W*(?:per\s?)?{_UNIT}\W*", re.IGNORECASE)
 _TRAILING_UNIT = re.compile(rf"(?P<value>.*?[\d.)])\s*\(?{_UNIT}\W*", re.IGNORECASE)

@@ -13,6 +13,7 @@ from candela.boq.table.cells import (
     is_serial,
     is_unit,
     is_value,
+    parse_number,
     remove_unit,
     split_inline_quantity,
     split_serial,
@@ -69,7 +70,10 @@ def _split_tables(page: Page, text_height: float) -> Iterator[tuple[list[Phrase]
             and phrase not in header
             and not _PAGE_FURNITURE.fullmatch(phrase.text)
         ]
-        is_title_block = headers and not header and len(find_value_phrases(body, text_height)) < 3
+        number_count = sum(
+            not is_unit(value.text) for value in find_value_phrases(body, text_height)
+        )
+        is_title_block = headers and not header and number_count < 2
         if body and not is_title_block:
             yield header, _remove_footnotes(body, text_height)
 
@@ -153,7 +157,11 @@ def _read_entries(page: Page, page_index: int, roles: Roles, text_height: float)
             quantity = read_quantity(
                 find_cells(roles.quantities, y), find_cells(roles.money, y), decimal_place_count
             )
-        has_rate = any(_find_block_cells(c, block, blocks, rules) for c in roles.money[:1])
+        has_rate = any(
+            parse_number(cell.text)
+            for column in roles.money[:1]
+            for cell in _find_block_cells(column, block, blocks, rules)
+        )
         if re.search(r"[A-Za-z]|\d\d", text) or (not text and quantity and quantity.value):
             serial = join_text(block.serials[:1]) or serial
             entries.append(Entry(page_index, serial, text, quantity, has_rate))

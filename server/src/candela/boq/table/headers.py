@@ -6,7 +6,7 @@ from enum import Enum, auto
 from rapidfuzz import fuzz, process
 
 from candela.boq.page import Page, Phrase, group_lines, join_text
-from candela.boq.table.cells import parse_quantity
+from candela.boq.table.cells import is_unit, parse_quantity
 
 
 class Heading(Enum):
@@ -50,6 +50,7 @@ _PATTERNS = [
     )
 ]
 _MAX_HEADING_WORD_COUNT = 5
+_MAX_LINE_WORD_COUNT = 10
 _LONG_HEADING_WORDS = [
     "amount",
     "description",
@@ -79,7 +80,8 @@ def _collect_headings(phrases: list[Phrase]) -> set[Heading]:
         label
         for phrase in phrases
         # "Ref: EL/149" in a title block is a field with its value, not a heading.
-        if len(phrase.words) <= _MAX_HEADING_WORD_COUNT and not re.search(r":\s*\w", phrase.text)
+        if len(phrase.words) <= _MAX_HEADING_WORD_COUNT
+        and not re.search(r":\s*\w|\d\d", phrase.text)
         for label in (
             [phrase.text] if len(phrase.words) != 2 else [phrase.text, *phrase.text.split()]
         )
@@ -114,7 +116,10 @@ def _is_header_extension(line: list[Phrase], header: list[Phrase], text_height: 
     )
     if gap > 2 * text_height or _has_numbers(line):
         return False
-    if any(len(phrase.words) > 4 or re.search(r":\s*\w", phrase.text) for phrase in line):
+    if any(
+        len(phrase.words) > _MAX_LINE_WORD_COUNT or re.search(r":\s*\w", phrase.text)
+        for phrase in line
+    ):
         return False
     description = [p for p in header if classify_heading(p.text) is Heading.DESCRIPTION]
     if description and line[-1].left > description[-1].right:
@@ -123,6 +128,22 @@ def _is_header_extension(line: list[Phrase], header: list[Phrase], text_height: 
         return all(map(_is_heading_word, leading)) and not re.search(r"\d\d", join_text(line))
     known_count = sum(map(_is_heading_word, line))
     return known_count > len(line) / 2 and (len(line) > 1 or gap < 0.6 * text_height)
+
+
+def _is_header(phrases: list[Phrase]) -> bool:
+    headings = _collect_headings(phrases)
+    if any(len(phrase.words) > _MAX_LINE_WORD_COUNT for phrase in phrases):
+        return False
+    has_subject = bool(headings & {Heading.DESCRIPTION, Heading.MODEL, Heading.SPECIFICATION})
+    has_quantity = bool(headings & {Heading.QUANTITY, Heading.TOTAL_QUANTITY})
+    if len(headings) >= 3:
+        return has_subject or has_quantity
+    # "Light fitting | Nos" is a row with a blank quantity, but "Item | Nos" is a header.
+    is_row_like = any(is_unit(phrase.text) for phrase in phrases) and any(
+        len(phrase.words) > 1 and not re.match("descr", phrase.text, re.IGNORECASE)
+        for phrase in phrases
+    )
+    return has_subject and not is_row_like and (has_quantity or len(phrases) >= 4)
 
 
 def find_headers(page: Page, text_height: float) -> list[list[Phrase]]:
@@ -140,12 +161,7 @@ def find_headers(page: Page, text_height: float) -> list[list[Phrase]]:
         while stop < len(lines) and _is_header_extension(lines[stop], header, text_height):
             header += lines[stop]
             stop += 1
-        headings = _collect_headings(header)
-        has_quantity = bool(headings & {Heading.QUANTITY, Heading.TOTAL_QUANTITY})
-        has_subject = bool(headings & {Heading.DESCRIPTION, Heading.MODEL})
-        if len(headings) < (2 if has_subject and (has_quantity or len(line) >= 4) else 3):
-            continue
-        if not (has_quantity or has_subject) or any(len(phrase.words) > 8 for phrase in line):
+        if not _is_header(header):
             continue
         if stop < len(lines) and _is_column_numbering(lines[stop]):
             header += lines[stop]
