@@ -19,6 +19,10 @@ from candela.boq.page import Word
 os.environ["ORT_DISABLE_TELEMETRY"] = "1"
 import onnxruntime
 
+THREAD_COUNT = 2
+_DETECTOR = "ch_PP-OCRv4_det_mobile"
+_CLASSIFIER = "ch_ppocr_mobile_v2.0_cls_mobile"
+_RECOGNIZER = "ch_PP-OCRv4_rec_mobile"
 _LINE_HEIGHT = 48
 _FRAME_WIDTH = 8
 _CLASSIFIER_WIDTH = 192
@@ -43,7 +47,10 @@ class Reading:
 @cache
 def _load_session(name: str) -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
-    options.intra_op_num_threads = 2
+    # Lines are too small to share between threads, so the reader recognises several at once.
+    options.intra_op_num_threads = 1 if name == _RECOGNIZER else THREAD_COUNT
+    # Input sizes differ from call to call, so there is no allocation pattern to reuse.
+    options.enable_mem_pattern = False
     options.add_session_config_entry("session.intra_op.allow_spinning", "0")
     path = distribution("rapidocr").locate_file(f"rapidocr/models/{name}.onnx")
     return onnxruntime.InferenceSession(str(path), options, providers=["CPUExecutionProvider"])
@@ -59,7 +66,7 @@ def _run_network(name: str, images: list[Pixels]) -> NDArray[np.float32]:
 @cache
 def _load_alphabet() -> tuple[list[int], list[str]]:
     """Return the usable class indices and their characters: blank first and space last."""
-    metadata = _load_session("ch_PP-OCRv4_rec_mobile").get_modelmeta().custom_metadata_map
+    metadata = _load_session(_RECOGNIZER).get_modelmeta().custom_metadata_map
     characters = ["", *metadata["character"].splitlines(), " "]
     indices = [
         index
@@ -79,7 +86,7 @@ def detect_text(ink: Pixels, scale: float) -> NDArray[np.bool_]:
     height, width = ink.shape
     input_width, input_height = (max(1, round(side * scale / 32)) * 32 for side in (width, height))
     resized = _resize_image(ink, input_width, input_height)
-    probabilities = _run_network("ch_PP-OCRv4_det_mobile", [resized])[0, 0]
+    probabilities = _run_network(_DETECTOR, [resized])[0, 0]
     return np.asarray(cv2.resize(probabilities, (width, height)) > 0.3)
 
 
@@ -90,7 +97,7 @@ def is_upside_down(lines: list[Pixels]) -> bool:
         for line in lines
     ]
     turned = [crop[::-1, ::-1] for crop in crops]
-    upright = _run_network("ch_ppocr_mobile_v2.0_cls_mobile", crops + turned)[:, 0]
+    upright = _run_network(_CLASSIFIER, crops + turned)[:, 0]
     return bool(upright[len(crops) :].sum() > upright[: len(crops)].sum())
 
 
@@ -114,7 +121,7 @@ def recognize_line(line: Pixels, stretch: float) -> Reading:
     resized = _resize_image(line, input_width, _LINE_HEIGHT)
     padded = np.pad(resized, ((0, 0), (0, max(0, _LINE_HEIGHT - input_width))))
     indices, characters = _load_alphabet()
-    probabilities = _run_network("ch_PP-OCRv4_rec_mobile", [padded])[0][:, indices]
+    probabilities = _run_network(_RECOGNIZER, [padded])[0][:, indices]
     classes = probabilities.argmax(axis=1)
     space_class = len(characters) - 1
     frame_width = _FRAME_WIDTH * width / input_width

@@ -2,6 +2,7 @@
 
 import re
 from collections import Counter
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from statistics import median
 
@@ -11,7 +12,7 @@ from PIL import Image
 
 from candela.boq.ocr.boxes import find_phrase_boxes
 from candela.boq.ocr.ink import Box, Pixels, erase_rules, extract_ink
-from candela.boq.ocr.networks import Reading, is_upside_down, recognize_line
+from candela.boq.ocr.networks import THREAD_COUNT, Reading, is_upside_down, recognize_line
 from candela.boq.ocr.rectify import align_columns, rectify_page
 from candela.boq.page import Page, Phrase, Rule, Word
 
@@ -61,7 +62,8 @@ def _read_phrase(ink: Pixels, box: Box, text_height: float) -> Phrase | None:
     margin = max(3, round((text_height * 1.3 - box.height) / 2))
     reading = _read_box(ink, box, margin, _STRETCH)
     is_short = len(reading.text) <= _MAX_SHORT_CELL_LENGTH and box.width < 6 * text_height
-    if is_short and reading.confidence < 0.99:
+    is_word = re.fullmatch(r"[A-Za-z]{3,}\.?", reading.text) and reading.confidence > 0.6
+    if is_short and not is_word and reading.confidence < 0.99:
         readings = [reading]
         for margin_ratio, stretch in _REREADING_VARIANTS:
             readings.append(_read_box(ink, box, round(box.height * margin_ratio), stretch))
@@ -125,8 +127,9 @@ def read_page(photo: Image.Image) -> Page:
 
     ink = _sharpen_image(ink)
     text_height = median(box.height for box in boxes)
-    phrases = tuple(filter(None, (_read_phrase(ink, box, text_height) for box in boxes)))
-    phrases = _remove_stray_phrases(phrases, text_height)
+    with ThreadPoolExecutor(THREAD_COUNT) as executor:
+        readings = executor.map(lambda box: _read_phrase(ink, box, text_height), boxes)
+    phrases = _remove_stray_phrases(tuple(filter(None, readings)), text_height)
     page = Page(phrases, tuple(horizontal_rules), tuple(vertical_rules))
     has_column_rules = any(_is_between_phrases(rule, phrases) for rule in vertical_rules)
     return page if has_column_rules else align_columns(page)

@@ -73,7 +73,7 @@ def _is_section_heading(entry: Entry) -> bool:
     letters = [character for character in entry.text if character.isalpha()]
     is_capitalised = sum(map(str.isupper, letters)) > 0.7 * len(letters)
     word_count = len(entry.text.split())
-    if _INTRODUCTION.search(entry.text) and word_count > 4:
+    if _INTRODUCTION.search(entry.text) and (word_count > 4 or has_tender_opening(entry.text)):
         return False
     return word_count <= _MAX_HEADING_WORD_COUNT * (2 if is_capitalised else 1) and (
         is_capitalised or not re.search(r"\d\d|\dW", entry.text)
