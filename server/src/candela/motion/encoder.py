@@ -18,7 +18,7 @@ X264_OPTIONS = {
     "profile": "main",
     "level": "4.0",
     "bf": "0",
-    "crf": "21",
+    "crf": "20",
     # Nothing moves, so the motion search of the slower presets finds nothing.
     "preset": "superfast",
     # The macroblock tree, which this preset disables, spends bits on the frames that are held.
