@@ -11,9 +11,9 @@ test("a light goes from its spec sheet to a link that the client opens", async (
   const account = await createMember();
   await signIn(page, account);
 
-  await test.step("add two LS-DL12 to a new quotation", async () => {
-    await openTab(page, "Catalog");
-    await getButton(page, "Downlight").click();
+  await test.step("find LS-DL12 and add two to a new quotation", async () => {
+    await page.getByRole("tab", { name: "Model No." }).click();
+    await getField(page, "Model number").fill("LS-D");
     await getButton(page, /, LS-DL12, /).click();
     await getButton(page, "Add to quotation").click();
     await getButton(page, "Increase Quantity").click();
