@@ -6,7 +6,7 @@ import { ScrollView } from "react-native";
 import type { Customer } from "@/api/types";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { requestConfirmation } from "@/components/overlay/dialogs";
+import { confirmDiscard } from "@/components/sheet/confirmDiscard";
 import { ModalSheet } from "@/components/sheet/ModalSheet";
 import { usePressAction } from "@/components/usePressAction";
 import type { PickedContact } from "@/device/types";
@@ -69,25 +69,12 @@ export function CustomerSheet({
     form.reset(getCustomerFormInput(undefined));
   }
 
-  async function confirmClose(): Promise<boolean> {
-    return (
-      !isDirty ||
-      requestConfirmation({
-        title: "Discard these details?",
-        message: "What you typed hasn't been saved.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        isDestructive: true,
-      })
-    );
-  }
-
   return (
     <ModalSheet
       title={customer ? "Edit customer" : "Customer"}
       layout="full"
       onClose={onClose}
-      confirmClose={confirmClose}
+      confirmClose={isDirty ? confirmDiscard : undefined}
       footer={<Button label="Save customer" isBusy={isPending} onPress={() => void submit()} />}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4">

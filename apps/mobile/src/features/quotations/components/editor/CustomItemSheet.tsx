@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { Button } from "@/components/Button";
 import { FormField } from "@/components/FormField";
-import { requestConfirmation } from "@/components/overlay/dialogs";
+import { confirmDiscard } from "@/components/sheet/confirmDiscard";
 import { ModalSheet } from "@/components/sheet/ModalSheet";
 import { useDevice } from "@/services";
 import { useEditor } from "../../hooks/useEditor";
@@ -35,25 +35,12 @@ export function CustomItemSheet() {
     closeSheet();
   }
 
-  async function confirmClose(): Promise<boolean> {
-    return (
-      !isDirty ||
-      requestConfirmation({
-        title: "Discard this item?",
-        message: "It hasn't been added to the quotation.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        isDestructive: true,
-      })
-    );
-  }
-
   return (
     <ModalSheet
       title="Custom item"
       subtitle="For anything that isn't in the catalog"
       onClose={closeSheet}
-      confirmClose={confirmClose}
+      confirmClose={isDirty ? confirmDiscard : undefined}
       footer={<Button label="Add to quotation" onPress={form.handleSubmit(addItem)} />}
     >
       <FormField
