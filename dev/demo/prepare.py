@@ -1,15 +1,16 @@
 """Creates the database at DATABASE_URL if it is missing, migrates it, and seeds it when empty."""
 
 import argparse
-import importlib.util
 import sys
 from pathlib import Path
 
 import psycopg
 from sqlalchemy import exists, select
 
+# The database helpers are shared with the server's tests.
 sys.path.append(str(Path(__file__).parents[2] / "server"))
 
+from history import seed_history
 from seed import seed_demo
 
 from candela.app import create_app
@@ -42,8 +43,8 @@ def prepare_database() -> None:
         if arguments.empty or session.scalar(select(exists(User))):
             return
         seed_demo()
-        if not arguments.no_history and importlib.util.find_spec("history"):
-            importlib.import_module("history").seed_history()
+        if not arguments.no_history:
+            seed_history()
         session.commit()
         print("Seeded the demo data.")
 

@@ -43,8 +43,8 @@ def create_api() -> Api:
         version="1.0.0",
         spec_path=None,
         docs_path=None,
-        static_folder=None,
-    )  # type: ignore[arg-type]
+        static_folder=None,  # type: ignore[arg-type]
+    )
     api.config.update(MAX_CONTENT_LENGTH=MAX_BODY_BYTES, OPENAPI_VERSION="3.1.0")
     register_error_handlers(api)
     api.after_request(_set_default_headers)
