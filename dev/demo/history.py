@@ -35,8 +35,8 @@ from candela.sync.revisions import allocate_revision
 from candela.team.models import User
 
 HISTORY_LENGTH = timedelta(weeks=8)
-PAST_STORY_COUNTS = {"Showroom Member": 17, "Projects Member": 18, "Trade Member": 14}
-DEFAULT_PAST_STORY_COUNT = 10
+PAST_STORY_COUNTS = {"Showroom Member": 24, "Projects Member": 27, "Trade Member": 21}
+DEFAULT_PAST_STORY_COUNT = 13
 # These users have the featured stories, so that either login shows every insight.
 FEATURED_USER_NAMES = ("Showroom Member", "Demo Admin")
 LOOKBOOKS = [
@@ -76,12 +76,11 @@ class HistorySeeder:
 
     def seed_user(self, user: User) -> None:
         stories = list_featured_stories() if user.name in FEATURED_USER_NAMES else []
-        min_age = timedelta(days=3 if stories else 0, hours=6)
+        min_age = timedelta(days=6 if stories else 0, hours=6)
         story_count = PAST_STORY_COUNTS.get(user.name, DEFAULT_PAST_STORY_COUNT)
         for index in range(story_count):
             place_name, kind = self.clients.pop()
-            # The exponent makes recent weeks the busier ones.
-            position = ((index + self.random.random()) / story_count) ** 1.3
+            position = (index + self.random.random()) / story_count
             age = min_age + (HISTORY_LENGTH - timedelta(days=1) - min_age) * position
             rooms = {
                 room: [

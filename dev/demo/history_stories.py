@@ -75,7 +75,7 @@ class Story:
 
 
 def list_featured_stories() -> list[Story]:
-    """Return one recent quotation for each insight, and a draft."""
+    """Return one recent quotation for each insight, a win and a draft."""
     return [
         Story(
             "Lakeview Villa",
@@ -101,7 +101,14 @@ def list_featured_stories() -> list[Story]:
                 VisitStory(timedelta(hours=1), 42),
             ),
         ),
-        Story("Studio Ochre", STUDIO, "draft", timedelta(days=1)),
+        Story(
+            "Juniper Terrace",
+            APARTMENT,
+            "won",
+            timedelta(days=9),
+            (VisitStory(timedelta(days=8), 150), VisitStory(timedelta(hours=7), 73)),
+        ),
+        Story("Studio Ochre", STUDIO, "draft", timedelta(hours=4)),
         Story("Palm Grove, 12B", APARTMENT, "sent", timedelta(days=3, hours=4)),
         Story(
             "Hotel Saffron",
@@ -140,7 +147,7 @@ def create_past_story(client_name: str, rooms: Rooms, age: timedelta, random: Ra
     elif age < timedelta(days=25):
         weights = {"draft": 1, "sent": 1, "viewed": 3, "won": 4, "lost": 3}
     else:
-        weights = {"won": 5, "lost": 5}
+        weights = {"won": 6, "lost": 5}
     [state] = random.choices(list(weights), list(weights.values()))
     visit_count = {"viewed": random.randint(1, 3), "won": random.randint(2, 5), "lost": 1}
     viewing_window = min(age, timedelta(days=8))
