@@ -23,7 +23,7 @@ def create_unopened_quotation(owner, **fields):
 
 @pytest.mark.parametrize(
     ("first_hour", "expected"),
-    [(19, "They came back 2 times today."), (17, "They came back 2 times in the past week.")],
+    [(19, "They came back twice today."), (17, "They came back twice in the past week.")],
 )
 def test_returns_are_counted_in_the_company_day(
     page, quotation, get_engagement, monkeypatch, first_hour, expected

@@ -76,7 +76,7 @@ def test_runner_up_is_not_promoted_when_the_top_item_is_removed():
     ("today_count", "recent_count", "expected"),
     [
         (3, 5, ["They came back 3 times today."]),
-        (1, 2, ["They came back 2 times in the past week."]),
+        (1, 2, ["They came back twice in the past week."]),
         (1, 1, []),
     ],
 )

@@ -122,13 +122,12 @@ def detect_returns(facts: QuotationFacts) -> Insight | None:
     visits = facts.visits
     if visits.last_opened_at is None or visits.recent_return_count < MIN_RETURN_COUNT:
         return None
-    if visits.today_return_count >= MIN_RETURN_COUNT:
-        text = f"They came back {visits.today_return_count} times today."
-    else:
-        text = f"They came back {visits.recent_return_count} times in the past week."
+    is_today = visits.today_return_count >= MIN_RETURN_COUNT
+    return_count = visits.today_return_count if is_today else visits.recent_return_count
+    times = "twice" if return_count == 2 else f"{return_count} times"
     return Insight(
         kind="cameBack",
-        text=text,
+        text=f"They came back {times} {'today' if is_today else 'in the past week'}.",
         next_step="Call while it is fresh in their mind.",
         at=visits.last_opened_at,
     )

@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { CardSegment } from "@/components/Card";
 import { EmptyState, ErrorState } from "@/components/EmptyState";
 import { showErrorToast } from "@/components/overlay/toasts";
+import { SectionHeader } from "@/components/Section";
 import { SkeletonRows } from "@/components/Skeleton";
 import { Screen } from "@/components/screen/Screen";
 import { ScreenList } from "@/components/screen/ScreenList";
@@ -13,7 +14,8 @@ import { ScreenScrollView } from "@/components/screen/ScreenScrollView";
 import { ActivityRow } from "@/features/engagement/components/ActivityRow";
 import { LastKnownNotice } from "@/features/engagement/components/LastKnownNotice";
 import { useActivity } from "@/features/engagement/hooks/useActivity";
-import { isUnread } from "@/features/engagement/lib/activity";
+import { formatDay, isUnread } from "@/features/engagement/lib/activity";
+import { useWorkspace } from "@/features/sync/hooks/useWorkspace";
 
 export function ActivityScreen() {
   return (
@@ -27,6 +29,7 @@ function ActivityContent() {
   const { query, lastReadAt, setLastReadAt } = useActivity();
   // Entries keep their unread mark until the member leaves the screen.
   const [initialReadAt] = useState(lastReadAt);
+  const now = useWorkspace().getNow();
   const isFocused = useIsFocused();
   const entries = query.data;
   const newestAt = entries?.[0]?.at;
@@ -62,6 +65,7 @@ function ActivityContent() {
       </ScreenScrollView>
     );
   }
+  const dayLabels = entries.map((entry) => formatDay(entry.at, now));
   return (
     <ScreenList
       data={entries}
@@ -73,11 +77,17 @@ function ActivityContent() {
           </View>
         )
       }
-      renderItem={({ item, index }) => (
-        <CardSegment isFirst={index === 0} isLast={index === entries.length - 1}>
-          <ActivityRow entry={item} isUnread={isUnread(item, initialReadAt)} />
-        </CardSegment>
-      )}
+      renderItem={({ item, index }) => {
+        const isFirst = dayLabels[index] !== dayLabels[index - 1];
+        return (
+          <View className={isFirst && index > 0 ? "pt-5" : undefined}>
+            {isFirst && <SectionHeader title={formatDay(item.at, now)} />}
+            <CardSegment isFirst={isFirst} isLast={dayLabels[index] !== dayLabels[index + 1]}>
+              <ActivityRow entry={item} isUnread={isUnread(item, initialReadAt)} />
+            </CardSegment>
+          </View>
+        );
+      }}
     />
   );
 }

@@ -19,7 +19,8 @@ function formatOpenTime(openedAt: string | null, now: Date): string {
     return UNKNOWN;
   }
   if (now.getTime() - Date.parse(openedAt) >= HOUR_MS) {
-    return formatDateTime(openedAt, now);
+    // A narrow tile breaks the line after the day rather than inside the time.
+    return formatDateTime(openedAt, now).replace(/ (?=[ap]m$)/, "\u00a0");
   }
   return formatRelativeTime(openedAt, now).replace(/^j/, "J");
 }

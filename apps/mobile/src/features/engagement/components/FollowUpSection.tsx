@@ -36,7 +36,7 @@ function FollowUpCard({ followUp, onComplete }: { followUp: FollowUp; onComplete
         <Text weight="semibold" numberOfLines={1}>
           {contact.name}
         </Text>
-        <Text variant="caption" tone="secondary" numberOfLines={2}>
+        <Text variant="caption" tone="secondary" numberOfLines={3}>
           {insight.text}
         </Text>
       </Pressable>

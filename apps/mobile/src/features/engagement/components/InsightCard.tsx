@@ -24,6 +24,12 @@ const ICONS: Record<Insight["kind"], IconSource> = {
   anotherDevice: DevicesIcon,
 };
 
+function getFallback(isViewingNow?: boolean): Pick<Insight, "text" | "nextStep"> {
+  return isViewingNow
+    ? { text: "They have it open.", nextStep: "A good moment to offer help." }
+    : { text: "They have seen this quotation.", nextStep: null };
+}
+
 interface InsightCardProps {
   engagement: Engagement;
   isViewingNow?: boolean;
@@ -31,21 +37,20 @@ interface InsightCardProps {
 
 /** The most urgent insight with its next step and the ways to act on it, then the others. */
 export function InsightCard({ engagement, isViewingNow }: InsightCardProps) {
-  const { contact, openCount } = engagement;
+  const { contact } = engagement;
   const [first, ...others] = engagement.insights;
-  const fallbackText =
-    openCount > 0 ? "They have opened this quotation." : "Check that the link reached them.";
+  const { text, nextStep } = first ?? getFallback(isViewingNow);
   return (
     <Card>
       <View className="flex-row items-center gap-3 p-3.5">
         <View className="flex-1 items-start gap-1">
           {isViewingNow && <Badge label="Viewing now" tone="success" />}
           <Text weight="semibold" numberOfLines={4}>
-            {first?.text ?? fallbackText}
+            {text}
           </Text>
-          {first?.nextStep ? (
+          {nextStep ? (
             <Text variant="caption" tone="secondary">
-              {first.nextStep}
+              {nextStep}
             </Text>
           ) : null}
         </View>

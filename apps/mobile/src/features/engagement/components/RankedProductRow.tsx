@@ -39,18 +39,14 @@ export function RankedProductRow({
         size="thumbnail"
         className="h-11 w-11 rounded-[10px]"
       />
-      <View className="flex-1 gap-1.5">
-        <View className="flex-row items-end gap-3">
-          <View className="flex-1">
-            <Text weight="medium" numberOfLines={2} style={{ fontSize: 14, lineHeight: 19 }}>
-              {name}
-            </Text>
-            {detail ? (
-              <Text variant="footnote" tone="secondary" numberOfLines={1}>
-                {detail}
-              </Text>
-            ) : null}
-          </View>
+      <View className="flex-1">
+        <Text weight="medium" numberOfLines={2} style={{ fontSize: 14, lineHeight: 19 }}>
+          {name}
+        </Text>
+        <View className="mt-0.5 mb-1.5 flex-row gap-3">
+          <Text variant="footnote" tone="secondary" numberOfLines={1} className="flex-1">
+            {detail}
+          </Text>
           <Text variant="footnote" tone="secondary" tabular>
             {value}
           </Text>

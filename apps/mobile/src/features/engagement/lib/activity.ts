@@ -1,16 +1,34 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
 import type { Href } from "expo-router";
 import type { ActivityEntry } from "@/api/engagement";
 
+const MAX_NAME_LENGTH = 28;
 const QUOTATION_ACTIONS = {
   opened: "opened your quotation",
   accepted: "accepted your quotation",
   changesRequested: "asked for changes",
 };
 
+/** Keeps the end of the sentence within a toast. */
+function shortenName(name: string): string {
+  const characters = Array.from(name);
+  return characters.length > MAX_NAME_LENGTH
+    ? `${characters.slice(0, MAX_NAME_LENGTH).join("").trimEnd()}…`
+    : name;
+}
+
+/** Today, Yesterday, Friday 8 Jan */
+export function formatDay(instant: string, now: Date): string {
+  return (
+    ["Today", "Yesterday"][differenceInCalendarDays(now, instant)] ?? format(instant, "EEEE d MMM")
+  );
+}
+
 export function getActivityTitle(entry: ActivityEntry): string {
   switch (entry.linkKind) {
     case "quotation":
-      return `${entry.customerName ?? "Your client"} ${QUOTATION_ACTIONS[entry.kind]}`;
+      return `${shortenName(entry.customerName ?? "Your client")} ${QUOTATION_ACTIONS[entry.kind]}`;
     case "lookbook":
       return "Someone opened your look-book";
     case "product":

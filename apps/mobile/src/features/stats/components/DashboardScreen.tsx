@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { ChartBarIcon } from "phosphor-react-native/src/icons/ChartBar";
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { Dashboard, DashboardPeriod } from "@/api/stats";
 import { Button } from "@/components/Button";
 import { RowGroup } from "@/components/Card";
@@ -23,6 +23,8 @@ import { formatWinRate } from "@/features/stats/lib/labels";
 import { formatCount, formatRupeesCompact } from "@/lib/money";
 import { formatQuantity } from "@/lib/text";
 
+/** Fits "₹12.25 Cr"; the third tile wraps on a narrow screen. */
+const MIN_TILE_WIDTH = 108;
 const PERIODS = [
   { value: "30d", label: "30 days" },
   { value: "90d", label: "90 days" },
@@ -51,6 +53,7 @@ export function DashboardScreen() {
 
 function Figures({ dashboard }: { dashboard: Dashboard }) {
   const { totals } = dashboard;
+  const { fontScale } = useWindowDimensions();
   if (Object.values(totals.stateCounts).every((count) => count === 0)) {
     return (
       <EmptyState
@@ -72,8 +75,11 @@ function Figures({ dashboard }: { dashboard: Dashboard }) {
             { label: "Quotations", value: formatCount(totals.quotationCount) },
             { label: "Win rate", value: formatWinRate(totals.wonCount, totals.lostCount) },
           ].map((tile) => (
-            // Each tile is as wide as its text needs, and wraps on a narrow screen.
-            <View key={tile.label} className="grow">
+            <View
+              key={tile.label}
+              className="flex-1 flex-row"
+              style={{ minWidth: MIN_TILE_WIDTH * fontScale }}
+            >
               <StatTile {...tile} />
             </View>
           ))}

@@ -28,8 +28,8 @@ it("shows the member's figures after an offline restart", async () => {
   await app.restart("/stats");
 
   expect(screen.getByLabelText("Won this month: ₹1,16,135.60")).toBeVisible();
-  expect(screen.getByLabelText("Pipeline: ₹2.5 L 2 open")).toBeVisible();
-  expect(screen.getByLabelText("Win rate: 50% all time")).toBeVisible();
+  expect(screen.getByLabelText("Pipeline: ₹2.5 L · 2 open")).toBeVisible();
+  expect(screen.getByLabelText("Win rate: 50% · all time")).toBeVisible();
   expect(screen.getByLabelText("Viewed: 1")).toBeVisible();
 });
 

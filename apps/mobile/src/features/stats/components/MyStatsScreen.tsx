@@ -73,12 +73,12 @@ function Figures({ stats }: { stats: MemberStats }) {
           <StatTile
             label="Pipeline"
             value={formatRupeesCompact(stats.pipelineValue)}
-            detail={`${stateCounts.sent + stateCounts.viewed} open`}
+            detail={`· ${stateCounts.sent + stateCounts.viewed} open`}
           />
           <StatTile
             label="Win rate"
             value={formatWinRate(stateCounts.won, stateCounts.lost)}
-            detail="all time"
+            detail="· all time"
           />
         </View>
       </View>
