@@ -19,6 +19,7 @@ SPEC_WEIGHT = 0.8
 SECONDARY_SPEC_WEIGHT = 0.6
 """For items after the first in a list, such as the trim colour in "Matt black, brass"."""
 SECONDARY_FINISH_WEIGHT = 0.85
+"""For the second colour in a name, as in "Pendant, Black and Gold"."""
 NAMED_FIXTURE_WEIGHT = 0.95
 """For a fixture in the name, so that products whose type says the same rank first."""
 
@@ -92,14 +93,16 @@ def _collect_terms(phrases: list[Phrase], kind: FieldKind) -> dict[str, float]:
             weight = SECONDARY_SPEC_WEIGHT / SPEC_WEIGHT
         is_finish = bool(phrase.get_concepts("finish")) and kind == "name"
         phrase_weight = SECONDARY_FINISH_WEIGHT if is_finish and has_finish else weight
-        has_finish |= is_finish
+        has_finish = is_finish or (has_finish and phrase.key != ",")
         keys = [key for key in phrase.key.split() if not lexicon.has_key(key)]
         for key in (phrase.key, *keys):
             terms.setdefault(key, phrase_weight)
         for concept in phrase.entry.concepts + ([] if names_fixture else phrase.entry.hints):
             if concept.group == "fixture" and is_goods:
                 continue
-            if concept_weight := _weigh_concept(concept, kind, phrase is subject.goods):
+            # A product of the type "Table" is a table lamp and not furniture.
+            is_subject = phrase is subject.goods and not (kind == "type" and phrase.entry.hints)
+            if concept_weight := _weigh_concept(concept, kind, is_subject):
                 terms.setdefault(get_concept_term(concept.name), concept_weight * phrase_weight)
     return terms
 

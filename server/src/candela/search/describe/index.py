@@ -30,6 +30,7 @@ DEFAULT_TOLERANCE = 0.15
 """The relative distance from a range at which a value half satisfies it."""
 UNKNOWN_VALUE_DEGREE = 0.3
 UNKNOWN_WORD_WEIGHT = 0.25
+MIN_REQUIRED_DEGREE = 0.35
 MIN_SCORE = 0.3
 MIN_SCORE_WITHOUT_LIGHTING = 0.52
 """For a description that never mentions lighting, where "white shirt" must not match."""
@@ -79,9 +80,9 @@ class DescribeIndex:
     def search(self, text: str) -> list[Hit]:
         """Return the best products for `text`, or none if the catalog has nothing like it."""
         scores = self.rank_products(text).scores
-        for word in text.split():
+        for word in (text, *text.split()):
             key = normalize_model_number(word)
-            if key in self._indices_by_model and not key.isalpha() and not key.isdigit():
+            if key in self._indices_by_model and not word.isalpha() and not word.isdigit():
                 scores[self._indices_by_model[key]] = 1.01
         best_indices = select_top_indices(scores, MAX_HIT_COUNT)
         return [
@@ -101,11 +102,11 @@ class DescribeIndex:
             if criterion.kind == "word" and query.mentions_lighting and not degree.any():
                 weight *= UNKNOWN_WORD_WEIGHT
             if criterion.is_required:
-                is_eligible &= degree >= UNKNOWN_VALUE_DEGREE
+                is_eligible &= degree >= MIN_REQUIRED_DEGREE
             scores += weight * degree
             total_weight += weight
         scores /= total_weight or 1
-        if not query.subject_terms:
+        if not (query.subject_terms and query.mentions_lighting):
             is_eligible &= scores >= (
                 MIN_SCORE if query.mentions_lighting else MIN_SCORE_WITHOUT_LIGHTING
             )
@@ -152,7 +153,7 @@ class DescribeIndex:
         attributes: tuple[Attribute, ...] = (expected.attribute,)
         if expected.attribute == "size" and expected.minimum == expected.maximum:
             # An unlabelled length, as in "4 inch downlight", can be any of these.
-            attributes = ("width", "height", "cut_out")
+            attributes = ("width", "size", "cut_out")
         degree = np.full(len(self.product_ids), np.nan, np.float32)
         for attribute in attributes:
             low, high = self._intervals[attribute]

@@ -89,7 +89,7 @@ class Lexicon:
             for word in sorted(self.words, key=lambda word: (-len(word), word))
         }
         self.concepts: dict[str, Concept] = {}
-        self._entries: dict[str, Entry] = {}
+        self.entries: dict[str, Entry] = {}
         self._keys_by_compound: dict[str, str] = {}
         for role in get_args(Role):
             for entry in self._register_phrases(grammar[role]):
@@ -118,7 +118,7 @@ class Lexicon:
             key = " ".join(map(self.get_key, tokens))
             if len(compound := "".join(tokens)) >= 6:
                 self._keys_by_compound.setdefault(compound.removesuffix("s"), key)
-            yield self._entries.setdefault(key, Entry())
+            yield self.entries.setdefault(key, Entry())
 
     def get_key(self, token: str) -> str:
         """Return the form under which `token` is indexed.
@@ -132,7 +132,7 @@ class Lexicon:
         return self._keys_by_stem.get(stem, stem)
 
     def has_key(self, key: str) -> bool:
-        return key in self._entries or key in self._keys_by_compound
+        return key in self.entries or key in self._keys_by_compound
 
     def find_phrases(self, tokens: Sequence[str]) -> list[Phrase]:
         """Partition `tokens` into phrases, longest match first, from left to right."""
@@ -142,13 +142,13 @@ class Lexicon:
         while start < len(tokens):
             for end in range(min(start + MAX_PHRASE_LENGTH, len(tokens)), start, -1):
                 key = " ".join(keys[start:end])
-                if key not in self._entries and end - start <= 2:
+                if key not in self.entries and end - start <= 2:
                     # Compounds are written both ways: "bed side", "tablelamp".
                     compound = "".join(tokens[start:end]).removesuffix("s")
                     key = self._keys_by_compound.get(compound, key)
-                if key in self._entries:
+                if key in self.entries:
                     break
-            entry = self._entries.get(key, _EMPTY_ENTRY)
+            entry = self.entries.get(key, _EMPTY_ENTRY)
             if end - start > 1 and any(concept.group == "fixture" for concept in entry.concepts):
                 phrases += self._find_modifiers(keys[start:end])
             phrases.append(Phrase(key, entry))
@@ -157,7 +157,7 @@ class Lexicon:
 
     def _find_modifiers(self, keys: list[str]) -> list[Phrase]:
         """Return the words of a fixture's name that also describe it: "wall lantern"."""
-        phrases = (Phrase(key, self._entries.get(key, _EMPTY_ENTRY)) for key in keys)
+        phrases = (Phrase(key, self.entries.get(key, _EMPTY_ENTRY)) for key in keys)
         return [phrase for phrase in phrases if phrase.get_concepts("form", "feature")]
 
 

@@ -30,6 +30,7 @@ PREFERENCE_WEIGHT = 0.8
 SECONDARY_PREFERENCE_WEIGHT = 0.3
 SYNONYM_DEGREE = 0.92
 """How well a synonym satisfies a phrase, so that the literal word ranks first."""
+LIGHTING_ATTRIBUTES = {"wattage", "cct", "ip_water", "cut_out", "lumens"}
 LAMP_TERMS = {get_concept_term(name): 1.0 for name in ("table_lamp", "desk_lamp", "floor_lamp")}
 
 
@@ -75,11 +76,11 @@ def _build_concept_criteria(phrase: Phrase, concepts: list[Concept]) -> list[Cri
     if concept.range and concept.group == "feature":
         main.range = concept.range
     elif concept.range:
+        # A product that is named for the purpose needs no stated value to prove it.
+        own_terms = {get_concept_term(concept.name): 1.0}
         main.is_required = False
         criteria.append(
-            Criterion(
-                concept.group, WEIGHTS["use"], range=concept.range, is_required=concept.is_required
-            )
+            Criterion("use", WEIGHTS["use"], own_terms, concept.range, is_required=concept.is_required)
         )
     if concept.preference and concept.group == "feature" and not concept.range:
         main.preference, main.weight = concept.preference, PREFERENCE_WEIGHT
@@ -160,17 +161,18 @@ def parse_query(text: str, correct_token: Callable[[str], str]) -> Query:
         Criterion("measure", WEIGHTS["measure"], range=found) for found in dict.fromkeys(ranges)
     ]
     names_fixture = any(criterion.kind in ("fixture", "hint") for criterion in criteria)
-    if criteria and not names_fixture and not {"lamp", "lamps"}.isdisjoint(tokens):
+    if not names_fixture and not {"lamp", "lamps"}.isdisjoint(tokens):
         criteria.append(Criterion("use", CONTEXT_WEIGHT, LAMP_TERMS))
     heads = [criterion for criterion in criteria if criterion.kind in ("fixture", "goods")]
     heads = [criterion for criterion in heads if not criterion.is_negated]
-    return Query(
-        criteria=criteria,
-        subject_terms=heads[-1].terms if heads else {},
-        mentions_lighting=bool(heads)
-        or "light" in map(lexicon.get_key, tokens)
-        or bool(stated_attributes & {"wattage", "cct", "ip_water", "cut_out", "lumens"}),
+    mentions_lighting = bool(
+        heads or "light" in map(lexicon.get_key, tokens) or stated_attributes & LIGHTING_ATTRIBUTES
     )
+    subject_terms = heads[-1].terms if heads else {}
+    if subject.other_noun and not mentions_lighting:
+        # "White cotton shirt" asks for a shirt, and "brass Luna" for the range of that name.
+        subject_terms = {subject.other_noun.key: 1.0}
+    return Query(criteria, subject_terms, mentions_lighting)
 
 
 def _replace_number_words(words: list[str], numbers: dict[str, str]) -> list[str]:

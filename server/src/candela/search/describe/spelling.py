@@ -8,7 +8,17 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 # Spellings that sound alike in Indian English and in romanized Hindi.
-_SOUNDS = {"sh": "ch", "ph": "f", "jh": "j", "z": "j", "w": "v", "ck": "k", "ee": "i", "y": "i"}
+_SOUNDS = {
+    "ight": "ite",
+    "sh": "ch",
+    "ph": "f",
+    "jh": "j",
+    "z": "j",
+    "w": "v",
+    "ck": "k",
+    "ee": "i",
+    "y": "i",
+}
 _SOUND = re.compile("|".join(_SOUNDS))
 _REPEATED_LETTER = re.compile(r"(.)\1+")
 
@@ -41,20 +51,14 @@ class SpellingCorrector:
         max_distance = 1 if len(word) < 7 else 2
         matches = process.extract(word, candidates, scorer=OSA.distance, score_cutoff=max_distance)
         for candidate, _, _ in matches:
-            # In a short word, another consonant usually makes another word: "cake", "cane".
+            # In a short word, another letter usually makes another word: "cake", "cane".
             if len(word) > 5 or _is_minor_edit(word, candidate):
                 return str(candidate)
         return None
 
 
 def _is_minor_edit(word: str, candidate: str) -> bool:
-    """Return whether `word` omits or transposes a letter of `candidate`, or changes a vowel."""
+    """Return whether `word` omits, adds or transposes a letter of `candidate`."""
     if len(word) != len(candidate):
         return len(candidate) > 4 or len(word) > len(candidate)
-    differences = {
-        letter
-        for pair in zip(word, candidate, strict=True)
-        if len(set(pair)) > 1
-        for letter in pair
-    }
-    return sorted(word) == sorted(candidate) or differences <= set("aeiou")
+    return sorted(word) == sorted(candidate)

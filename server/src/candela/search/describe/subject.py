@@ -14,6 +14,8 @@ class Subject:
     """The fixtures that the subject names, with the head noun last."""
     goods: Phrase | None = None
     """The head noun, if the subject is not a fixture."""
+    other_noun: Phrase | None = None
+    """The last word of the first noun group, if the vocabulary has no meaning for it."""
 
 
 def _names_light(phrase: Phrase) -> bool:
@@ -54,10 +56,18 @@ def _find_goods(group: list[Phrase]) -> Phrase | None:
     return goods
 
 
+def _find_other_noun(group: list[Phrase]) -> Phrase | None:
+    words = [phrase for phrase in group if not phrase.entry.role]
+    if words and not words[-1].entry.concepts and not words[-1].entry.hints:
+        return words[-1]
+    return None
+
+
 def find_subject(phrases: Sequence[Phrase]) -> Subject:
     """Return the first noun group that names a fixture or goods."""
     has_light = False
-    for is_context, group in _split_noun_groups(phrases):
+    groups = _split_noun_groups(phrases)
+    for is_context, group in groups:
         if is_context:
             continue
         goods = _find_goods(group)
@@ -66,4 +76,4 @@ def find_subject(phrases: Sequence[Phrase]) -> Subject:
         if fixtures := tuple(phrase for phrase in group if phrase.get_concepts("fixture")):
             return Subject(fixtures=fixtures)
         has_light |= any(map(_names_light, group))
-    return Subject()
+    return Subject(other_noun=_find_other_noun(groups[0][1]))

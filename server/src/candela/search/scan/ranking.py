@@ -41,7 +41,9 @@ def rank_products(
         return []
     hits: dict[UUID, Hit] = {}
     for index in np.argsort(-margins, kind="stable"):
-        product_id = candidates[index][0]
         if scores[index] >= MIN_LISTED_SCORE:
-            hits.setdefault(product_id, Hit(product_id, float(scores[index])))
+            # A product is less likely to be the one in the photo when another fits much better.
+            score = float(scores[index] * np.sqrt(margins[index] / margins.max()))
+            product_id = candidates[index][0]
+            hits.setdefault(product_id, Hit(product_id, score))
     return list(hits.values())[:MAX_HIT_COUNT]

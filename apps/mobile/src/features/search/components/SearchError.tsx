@@ -20,7 +20,7 @@ export function SearchError({ error, onRetry, onSearchByModel }: SearchErrorProp
       <EmptyState
         icon={WifiSlashIcon}
         title="Needs connection"
-        message="Model No. and the catalog work without one."
+        message="Model No. and the catalog still work."
       >
         {modelButton}
         {retryButton}

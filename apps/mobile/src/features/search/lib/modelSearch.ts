@@ -32,7 +32,7 @@ export interface ModelIndex {
   fuse?: Fuse<string>;
 }
 
-export function normalizeModelNo(text: string): string {
+function normalizeModelNo(text: string): string {
   return text.toLowerCase().replace(SEPARATORS, "");
 }
 

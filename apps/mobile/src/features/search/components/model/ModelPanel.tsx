@@ -38,7 +38,7 @@ export function ModelPanel({ query, onChangeQuery }: ModelPanelProps) {
           <EmptyState
             icon={HashIcon}
             title="Type a model number"
-            message="The first few characters are enough. Hyphens are optional, and it works offline."
+            message="The first few characters are enough, with or without hyphens."
           />
         )}
       </ScreenScrollView>

@@ -72,7 +72,7 @@ export function ScanPanel({ scan, onDescribe, onSearchByModel }: ScanPanelProps)
   }
 
   const hasResults = results.length > 0;
-  const fallbackTitle = request.isPending ? "Looking for matches…" : "Your photo";
+  const fallbackTitle = request.isPending ? "Searching…" : "Your photo";
   const summary = (
     <ScanSummary
       photoUri={selection.photo.uri}
