@@ -25,7 +25,9 @@ PRODUCTS = [
     ),
     build_product("PD-BK", "Dome Pendant, Black", "Hangings", price=13_900, ip_rating="IP20"),
     build_product("PD-SG", "Dome Pendant, Sage", "Hangings", price=12_500, ip_rating="IP20"),
-    build_product("CH-08", "Orbit Eight-Globe", "Chandelier", price=58_000, extra_specs={"Body": "Brass"}),
+    build_product(
+        "CH-08", "Orbit Eight-Globe", "Chandelier", price=58_000, extra_specs={"Body": "Brass"}
+    ),
     build_product("WL-01", "Pleated Fan Wall Light", "Wall", ip_rating="20"),
     build_product("WL-02", "Portico Wall Lantern", "Exterior", ip_rating="54"),
     build_product("TL-01", "Matka", "Table", extra_specs={"Dimmable": "Yes", "Solar": "No"}),

@@ -80,7 +80,9 @@ def _build_concept_criteria(phrase: Phrase, concepts: list[Concept]) -> list[Cri
         own_terms = {get_concept_term(concept.name): 1.0}
         main.is_required = False
         criteria.append(
-            Criterion("use", WEIGHTS["use"], own_terms, concept.range, is_required=concept.is_required)
+            Criterion(
+                "use", WEIGHTS["use"], own_terms, concept.range, is_required=concept.is_required
+            )
         )
     if concept.preference and concept.group == "feature" and not concept.range:
         main.preference, main.weight = concept.preference, PREFERENCE_WEIGHT
