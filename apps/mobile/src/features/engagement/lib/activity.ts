@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
-import type { Href } from "expo-router";
 import type { ActivityEntry } from "@/api/engagement";
 
 const MAX_NAME_LENGTH = 28;
@@ -36,7 +35,7 @@ export function getActivityTitle(entry: ActivityEntry): string {
   }
 }
 
-export function getActivityHref(entry: ActivityEntry): Href {
+export function getActivityHref(entry: ActivityEntry): string {
   return entry.quotationId
     ? `/quotation/${entry.quotationId}?tab=engagement`
     : `/sheet/product/${entry.productId}`;
