@@ -14,7 +14,7 @@ def list_insight_texts(engagement):
 
 
 def list_follow_up_kinds(member_client):
-    return [entry["insight"]["kind"] for entry in member_client.get("/follow-ups").json]
+    return [entry["insights"][0]["kind"] for entry in member_client.get("/follow-ups").json]
 
 
 def create_unopened_quotation(owner, **fields):
@@ -62,7 +62,7 @@ def test_follow_up_names_the_top_item_and_the_contact(
 
     [follow_up] = member_client.get("/follow-ups").json
 
-    assert follow_up["insight"]["text"] == "They looked longest at Orbit Chandelier."
+    assert follow_up["insights"][0]["text"] == "They looked longest at Orbit Chandelier."
     assert follow_up["contact"] == {
         "name": "Sample Client",
         "phone": "98765 43210",

@@ -9,7 +9,7 @@ from candela.engagement.insights import (
     QuotationFacts,
     ResponseFacts,
     VisitSummary,
-    find_follow_up,
+    list_follow_up_insights,
     list_insights,
 )
 
@@ -160,7 +160,10 @@ def test_closed_quotation_keeps_its_observations_without_next_steps():
 
 
 def test_closed_quotation_needs_no_follow_up():
-    assert find_follow_up(build_facts(is_open=False, visits=build_visits(device_count=2))) is None
+    assert (
+        list_follow_up_insights(build_facts(is_open=False, visits=build_visits(device_count=2)))
+        == []
+    )
 
 
 def test_response_is_the_most_urgent_follow_up():
@@ -170,7 +173,7 @@ def test_response_is_the_most_urgent_follow_up():
         visits=build_visits(today_return_count=3, recent_return_count=3),
     )
 
-    assert find_follow_up(facts).kind == "accepted"
+    assert list_follow_up_insights(facts)[0].kind == "accepted"
 
 
 def test_old_activity_gives_way_to_the_next_follow_up():
@@ -179,8 +182,8 @@ def test_old_activity_gives_way_to_the_next_follow_up():
         visits=build_visits(age=timedelta(days=4), recent_return_count=3),
     )
 
-    assert find_follow_up(facts).kind == "expiringSoon"
+    assert list_follow_up_insights(facts)[0].kind == "expiringSoon"
 
 
 def test_long_expired_quotation_needs_no_follow_up():
-    assert find_follow_up(build_facts(valid_until=date(2027, 1, 1))) is None
+    assert list_follow_up_insights(build_facts(valid_until=date(2027, 1, 1))) == []

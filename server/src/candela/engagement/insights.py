@@ -14,6 +14,7 @@ NOT_OPENED_DELAY = timedelta(days=2)
 EXPIRY_NOTICE_DAYS = 3
 
 # How long after its cause an insight still prompts a follow-up. None means until it is resolved.
+# The keys are in order of urgency.
 FOLLOW_UP_DURATIONS = {
     "accepted": None,
     "changesRequested": None,
@@ -75,15 +76,16 @@ def list_insights(facts: QuotationFacts) -> list[Insight]:
     return [insight.model_copy(update={"next_step": None}) for insight in insights]
 
 
-def find_follow_up(facts: QuotationFacts) -> Insight | None:
-    """Return the most urgent insight that is recent enough to act on."""
+def list_follow_up_insights(facts: QuotationFacts) -> list[Insight]:
+    """Return the insights that are recent enough to act on, the most urgent first."""
     if not facts.is_open:
-        return None
-    for insight in list_insights(facts):
-        duration = FOLLOW_UP_DURATIONS[insight.kind]
-        if duration is None or facts.now - insight.at <= duration:
-            return insight
-    return None
+        return []
+    return [
+        insight
+        for insight in list_insights(facts)
+        if (duration := FOLLOW_UP_DURATIONS[insight.kind]) is None
+        or facts.now - insight.at <= duration
+    ]
 
 
 def get_follow_up_sort_key(insight: Insight) -> tuple[int, float]:

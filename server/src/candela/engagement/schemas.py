@@ -113,7 +113,7 @@ class Engagement(Reply):
 class FollowUp(Reply):
     quotation_id: UUID
     contact: ClientContact
-    insight: Insight
+    insights: list[Insight] = Field(description="At least one; most urgent first.")
 
 
 class FollowUpList(RootModel[list[FollowUp]]):

@@ -9,8 +9,8 @@ from sqlalchemy.orm import joinedload
 from candela.database import session
 from candela.engagement.insights import (
     FOLLOW_UP_DURATIONS,
-    find_follow_up,
     get_follow_up_sort_key,
+    list_follow_up_insights,
     list_insights,
 )
 from candela.engagement.models import Visit
@@ -74,7 +74,7 @@ def list_latest_visits(quotation_id: UUID, now: datetime) -> list[EngagementVisi
 
 
 def list_follow_ups(owner_id: UUID) -> list[FollowUp]:
-    """Return one next step for each open quotation that needs one, the most urgent first."""
+    """Return the open quotations that need a next step, the most urgent first."""
     last_activity_at = func.greatest(
         Quotation.updated_at, Quotation.sent_at, Quotation.last_opened_at, Quotation.response_at
     )
@@ -87,8 +87,8 @@ def list_follow_ups(owner_id: UUID) -> list[FollowUp]:
     ).all()
     summaries = load_summaries(quotations, item_max_age=FOLLOW_UP_DURATIONS["topItem"])
     follow_ups = [
-        FollowUp(quotation_id=quotation.id, contact=summary.contact, insight=insight)
+        FollowUp(quotation_id=quotation.id, contact=summary.contact, insights=insights)
         for quotation, summary in zip(quotations, summaries, strict=True)
-        if summary.contact and (insight := find_follow_up(summary.facts))
+        if summary.contact and (insights := list_follow_up_insights(summary.facts))
     ]
-    return sorted(follow_ups, key=lambda follow_up: get_follow_up_sort_key(follow_up.insight))
+    return sorted(follow_ups, key=lambda follow_up: get_follow_up_sort_key(follow_up.insights[0]))

@@ -21,12 +21,14 @@ async function renderFollowUps(names = ["Fern Court"], phone = "98765 43210") {
         quotationNumber: "Q-2025-SM0042",
         linkUrl: "https://quotes.example.com/s/token",
       },
-      insight: {
-        kind: "cameBack",
-        text: "They came back 3 times today.",
-        nextStep: null,
-        at: "2025-01-06T06:00:00.000Z",
-      },
+      insights: [
+        {
+          kind: "cameBack",
+          text: "They came back 3 times today.",
+          nextStep: null,
+          at: "2025-01-06T06:00:00.000Z",
+        },
+      ],
     }),
   );
   getEngagementState(backend).followUps = followUps;
@@ -98,19 +100,23 @@ it("hides a completed follow-up, with Undo", async () => {
   expect(queryCards()).toHaveLength(1);
 });
 
-it("shows a completed follow-up again when the client does something new", async () => {
+it("shows a completed follow-up again for a newer insight, even a less urgent one", async () => {
   const app = await renderFollowUps();
   await app.user.press(getDoneButton());
   await app.restart("/quotations");
   expect(queryCards()).toHaveLength(0);
 
-  for (const { insight } of app.followUps) {
-    insight.at = new Date(Date.now() + 60_000).toISOString();
-  }
+  const at = new Date(Date.now() + 60_000).toISOString();
+  app.followUps[0]?.insights.push({
+    kind: "expiringSoon",
+    text: "It expires today.",
+    nextStep: null,
+    at,
+  });
   await act(async () => app.backend.storeDocument("quotations", app.quotation));
   await app.flushAsyncWork();
 
-  expect(queryCards()).toHaveLength(1);
+  expect(screen.getByText("It expires today.")).toBeVisible();
 });
 
 it("drops the follow-up of a quotation that is won", async () => {

@@ -3,7 +3,6 @@ import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
-import type { FollowUp } from "@/api/engagement";
 import { Icon } from "@/components/Icon";
 import { showToast } from "@/components/overlay/toasts";
 import { Section } from "@/components/Section";
@@ -11,10 +10,17 @@ import { Text } from "@/components/Text";
 import { type PressAction, usePressAction } from "@/components/usePressAction";
 import { ContactButtons } from "@/features/engagement/components/ContactButtons";
 import { useFollowUps } from "@/features/engagement/hooks/useFollowUps";
+import type { PendingFollowUp } from "@/features/engagement/lib/followUps";
 
 const COLLAPSED_COUNT = 2;
 
-function FollowUpCard({ followUp, onComplete }: { followUp: FollowUp; onComplete: PressAction }) {
+function FollowUpCard({
+  followUp,
+  onComplete,
+}: {
+  followUp: PendingFollowUp;
+  onComplete: PressAction;
+}) {
   const { quotationId, contact, insight } = followUp;
   const { handlePress, isPending } = usePressAction(onComplete);
   return (
@@ -52,7 +58,7 @@ export function FollowUpSection() {
     return null;
   }
 
-  async function completeFollowUp({ quotationId, contact }: FollowUp): Promise<void> {
+  async function completeFollowUp({ quotationId, contact }: PendingFollowUp): Promise<void> {
     await setCompleted(quotationId, true);
     showToast({
       message: `Followed up with ${contact.name}`,

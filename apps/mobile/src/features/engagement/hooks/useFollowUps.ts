@@ -2,8 +2,8 @@ import { useMemo } from "react";
 import { useLastKnownQuery } from "@/features/engagement/hooks/useLastKnownQuery";
 import {
   type CompletionTimes,
-  filterPendingFollowUps,
   isOpenQuotation,
+  listPendingFollowUps,
 } from "@/features/engagement/lib/followUps";
 import { FOLLOW_UPS_KEY } from "@/features/engagement/lib/queryKeys";
 import { useDocuments } from "@/features/sync/hooks/useDocuments";
@@ -42,5 +42,5 @@ export function useFollowUps() {
     });
   }
 
-  return { followUps: filterPendingFollowUps(data, openIds, completionTimes), setCompleted };
+  return { followUps: listPendingFollowUps(data, openIds, completionTimes), setCompleted };
 }

@@ -1,4 +1,4 @@
-import type { FollowUp } from "@/api/engagement";
+import type { FollowUp, Insight } from "@/api/engagement";
 import type { Quotation } from "@/api/types";
 
 export function isOpenQuotation(quotation: Quotation): boolean {
@@ -8,18 +8,24 @@ export function isOpenQuotation(quotation: Quotation): boolean {
 /** When the member marked each quotation's follow-up as done, by quotation id. */
 export type CompletionTimes = Readonly<Record<string, string>>;
 
+export interface PendingFollowUp extends Omit<FollowUp, "insights"> {
+  insight: Insight;
+}
+
 /**
- * Drops the follow-ups of quotations that are closed on this phone, which the server may not know
- * yet, and those whose cause is older than their completion.
+ * Gives each follow-up its most urgent insight that is newer than its completion. Drops those
+ * without one, and those of quotations closed on this phone, which the server may not know yet.
  */
-export function filterPendingFollowUps(
+export function listPendingFollowUps(
   followUps: readonly FollowUp[],
   openQuotationIds: ReadonlySet<string>,
   completionTimes: CompletionTimes,
-): FollowUp[] {
-  return followUps.filter(({ quotationId, insight }) => {
+): PendingFollowUp[] {
+  return followUps.flatMap(({ quotationId, contact, insights }) => {
     const completedAt = completionTimes[quotationId];
-    const isCompleted = completedAt && Date.parse(completedAt) >= Date.parse(insight.at);
-    return openQuotationIds.has(quotationId) && !isCompleted;
+    const insight = insights.find(
+      ({ at }) => !completedAt || Date.parse(at) > Date.parse(completedAt),
+    );
+    return insight && openQuotationIds.has(quotationId) ? [{ quotationId, contact, insight }] : [];
   });
 }
