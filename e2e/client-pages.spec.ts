@@ -40,7 +40,7 @@ test("an item expands to its large picture and specs", async ({ page }) => {
 
   await page.getByText("Halo 12W Recessed Downlight").click();
 
-  await expect(page.getByText("Ø95 mm")).toBeVisible();
+  await expect(page.getByText("Ø95 mm")).toBeInViewport();
   const picture = page.getByRole("img", { name: "Halo 12W Recessed Downlight" });
   await expect(picture).toHaveJSProperty("naturalWidth", 1000);
 });

@@ -249,6 +249,18 @@ test("an expanded item takes the time from a nearer one", async ({ page }) => {
   expect(getItemSeconds(await hidePage(page))).toEqual([6, 0, 0, 0]);
 });
 
+test("an expanded item takes the time while only its row is on screen", async ({ page }) => {
+  await page.goto(quotation.url);
+  const row = page.locator("summary").nth(2);
+  await row.click();
+  await expect(page.getByRole("img", { name: "Kupol Dome Pendant" })).toBeInViewport();
+
+  await row.evaluate((element) => element.scrollIntoView({ block: "end" }));
+  await readPage(page, 5 * SECOND);
+
+  expect(getItemSeconds(await hidePage(page)).slice(1, 3)).toEqual([0, 5]);
+});
+
 test("an item that is on screen for under a second is not viewed", async ({ page }) => {
   await page.goto(quotation.url);
 

@@ -8,8 +8,20 @@ const ITEM_VIEW_DELAY_MS = 1000;
  */
 
 /**
- * Returns the items that are at least half visible. An item taller than the viewport qualifies
- * when it fills half of the viewport.
+ * An element taller than the viewport qualifies when it fills half of the viewport.
+ *
+ * @param {Element} element
+ * @param {number} viewportHeight
+ */
+function isHalfVisible(element, viewportHeight) {
+  const { top, bottom, height } = element.getBoundingClientRect();
+  const visibleHeight = Math.min(bottom, viewportHeight) - Math.max(top, 0);
+  return visibleHeight >= Math.min(height, viewportHeight) / 2;
+}
+
+/**
+ * Returns the items that are half visible. Expanding an item makes it taller, so for an expanded
+ * item its summary row suffices.
  *
  * @param {HTMLElement[]} elements
  * @returns {VisibleItem[]}
@@ -20,12 +32,13 @@ function findVisibleItems(elements) {
   const viewportHeight = Math.min(window.innerHeight, actionBarTop ?? window.innerHeight);
   const middle = viewportHeight / 2;
   return elements.flatMap((element) => {
-    const { top, bottom, height } = element.getBoundingClientRect();
-    const visibleHeight = Math.min(bottom, viewportHeight) - Math.max(top, 0);
-    if (visibleHeight < Math.min(height, viewportHeight) / 2) return [];
+    const expandedRow = element.querySelector("details[open] > summary");
+    const isRowVisible = expandedRow !== null && isHalfVisible(expandedRow, viewportHeight);
+    if (!isRowVisible && !isHalfVisible(element, viewportHeight)) return [];
+    const { top, bottom } = element.getBoundingClientRect();
     return {
       id: element.dataset.trackedId ?? "",
-      isExpanded: element.querySelector("details[open]") !== null,
+      isExpanded: expandedRow !== null,
       distance: Math.max(top - middle, middle - bottom, 0),
     };
   });

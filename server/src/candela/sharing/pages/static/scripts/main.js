@@ -1,3 +1,4 @@
+import { revealExpandedDetails } from "./details.js";
 import { watchForUpdates } from "./liveUpdate.js";
 import { enablePrintButtons } from "./print.js";
 import { enableResponseForms } from "./response.js";
@@ -6,6 +7,7 @@ import { startTracking } from "./tracking.js";
 const { linkPath, isTracked, fingerprint } = document.body.dataset;
 
 if (linkPath) {
+  revealExpandedDetails();
   enablePrintButtons();
   enableResponseForms(linkPath);
   if (isTracked === "true") startTracking(linkPath);

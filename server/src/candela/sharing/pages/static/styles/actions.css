@@ -3,6 +3,10 @@
   font-size: 0.8125rem;
 }
 
+/* Keeps an element that is scrolled into view clear of the action bar. */
+:root:has(.action-bar) {
+  scroll-padding-bottom: 80px;
+}
 .action-bar {
   position: sticky;
   bottom: 0;
