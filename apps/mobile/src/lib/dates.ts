@@ -11,6 +11,7 @@ export const DEFAULT_TIME_ZONE = "Asia/Kolkata";
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
+const INDIA_OFFSET_MS = 5.5 * HOUR_MS;
 
 // Constructing a DateTimeFormat costs far more than using one.
 const dateFormatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
@@ -30,6 +31,10 @@ function getDateFormat(timeZone: string): Intl.DateTimeFormat {
 }
 
 export function getCalendarDate(instant: Instant, timeZone: string): CalendarDate {
+  // Some Hermes builds for iOS know this zone only as Asia/Calcutta. It has no daylight saving.
+  if (timeZone === DEFAULT_TIME_ZONE) {
+    return new Date(new Date(instant).getTime() + INDIA_OFFSET_MS).toISOString().slice(0, 10);
+  }
   const [month, day, year] = getDateFormat(timeZone).format(new Date(instant)).split("/");
   return `${year}-${month}-${day}`;
 }
