@@ -16,7 +16,7 @@ const STARTUP_TIMEOUT_MS = 180_000;
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
 /** A child process failed after printing its own explanation. */
-export class ProcessError extends Error {}
+class ProcessError extends Error {}
 
 export interface Command {
   executable: string;
