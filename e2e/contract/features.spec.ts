@@ -3,7 +3,7 @@ import path from "node:path";
 import { DEV_DIRECTORY } from "@dev/scripts/paths";
 import { expect } from "@playwright/test";
 import type { LocalFile } from "@/device/types";
-import { describeContract, getTimestamp, pullAll, putQuotation, test } from "./fixtures";
+import { addMember, describeContract, getTimestamp, pullAll, putQuotation, test } from "./fixtures";
 
 const PHOTO_BYTES = readFileSync(path.join(DEV_DIRECTORY, "demo/catalog/catalog/LS-DL12.jpg"));
 const PHOTO: LocalFile = {
@@ -100,6 +100,24 @@ describeContract("admin routes", () => {
 });
 
 describeContract("search and jobs", () => {
+  test("Describe gives up to 12 catalog products", async ({ member: { api } }) => {
+    const productIds = (await pullAll(api)).products.map(({ id }) => id);
+
+    const hits = await api.search.searchText("recessed downlight");
+
+    expect(hits.length).toBeLessThanOrEqual(12);
+    expect(hits[0]).toMatchObject({ score: expect.any(Number) });
+    expect(productIds).toEqual(expect.arrayContaining(hits.map(({ productId }) => productId)));
+  });
+
+  test("a BOQ scan is private to its owner", async ({ serverUrl, adminApi, member }) => {
+    const { id } = await member.api.boq.createScan([PHOTO]);
+    const colleague = await addMember(serverUrl, adminApi);
+
+    expect(await member.api.boq.getScan(id)).toMatchObject({ id, rows: expect.any(Array) });
+    await expect(colleague.api.boq.getScan(id)).rejects.toMatchObject({ status: 404 });
+  });
+
   test("a Motion job ends as done, with a video URL", async ({ member: { api } }) => {
     const { id } = await api.motion.createJob({ offImage: PHOTO, onImage: PHOTO, durationSec: 3 });
 
