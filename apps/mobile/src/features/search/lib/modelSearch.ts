@@ -41,7 +41,7 @@ export interface ModelIndex {
   fuse?: Fuse<string>;
 }
 
-function normalizeModelNo(text: string): string {
+export function normalizeModelNo(text: string): string {
   return text.toLowerCase().replace(SEPARATORS, "");
 }
 
