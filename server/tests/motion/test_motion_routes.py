@@ -4,12 +4,15 @@ import av
 import numpy as np
 import pytest
 from PIL import Image
+from sqlalchemy import update
 from werkzeug.datastructures import FileStorage
 from werkzeug.test import encode_multipart
 
+from candela.database import session
 from candela.media.service import get_storage_key
 from candela.media.storage import get_storage
 from candela.motion import renderer
+from candela.motion.models import MotionJob
 from tests.builders import create_image_bytes, create_user
 from tests.motion.frames import decode_frames, get_mean_difference, load_pair
 
@@ -151,6 +154,13 @@ def test_another_members_job_is_not_found(member_client, sign_in, method, suffix
     response = sign_in(create_user()).open(f"/motion/{job_id}{suffix}", method=method)
 
     assert response.status_code == 404
+
+
+def test_job_cannot_be_deleted_while_it_renders(member_client):
+    job_id = post_job(member_client).json["id"]
+    session.execute(update(MotionJob).values(job_state="running"))
+
+    assert member_client.delete(f"/motion/{job_id}").status_code == 409
 
 
 def test_delete_removes_the_job_and_its_files(render, member_client):

@@ -61,6 +61,21 @@ def test_supplier_list_with_title_sections_and_total_is_imported(send_list):
     assert (product.cut_out, product.price, product.extra_specs) == ("Ø75 mm", 1000, {})
 
 
+def test_two_row_header_does_not_make_the_dealer_price_the_price(send_list):
+    send_list("import", "Code,Name,Price,\n,,Dealer,MRP\nA,Lamp,700,1180")
+
+    assert get_products()["A"].price == 1000
+
+
+def test_rows_below_a_header_with_other_columns_are_invalid(send_list):
+    text = "Code,Watt,Price\nA,9,500\nCode,Price,Watt\nB,600,12\nCode,Watt,Price\nC,7,700"
+
+    preview = send_list("preview", text)
+
+    assert [row["modelNo"] for row in preview.json["rows"] if row["status"] == "new"] == ["A", "C"]
+    assert get_reasons(preview)[4] == "The columns change at row 3. Import this part separately."
+
+
 def test_prices_are_read_and_an_unreadable_one_names_its_cell(send_list):
     text = 'Model,Price\nA,"1,23,456.50"\nB,"₹ 1,250/-"\nC,Rs. 950\nD,On request'
 

@@ -31,7 +31,19 @@ def test_price_is_read_as_suppliers_write_it(cell, expected):
 
 @pytest.mark.parametrize(
     "cell",
-    ["On request", "1.250", "12,50", "1.250,50", "950-1200", "$12", "-5", "0", -5.0, 1e7, "1.23E+05"],
+    [
+        "On request",
+        "1.250",
+        "12,50",
+        "1.250,50",
+        "950-1200",
+        "$12",
+        "-5",
+        "0",
+        -5.0,
+        1e7,
+        "1.23E+05",
+    ],
 )
 def test_ambiguous_or_impossible_price_is_an_error(cell):
     with pytest.raises(values.CellError):

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from candela.auth.ownership import get_writable
 from candela.database import run_after_commit, session
+from candela.errors import ConflictError
 from candela.jobs.queue import enqueue_job
 from candela.media.images import decode_image, encode_jpeg, shrink_image
 from candela.media.service import VARIANT_SIDES, get_storage_key, store_public_file
@@ -57,6 +58,8 @@ def retry_job(job_id: UUID, user: User) -> MotionJob:
 
 def delete_job(job_id: UUID, user: User) -> None:
     job = _lock_job(job_id, user)
+    if job.job_state == "running":
+        raise ConflictError("job_running", "This video is still rendering. Try again in a moment.")
     urls = [job.off_image_url, job.on_image_url, job.thumbnail_url, job.video_url]
     storage = get_storage()
 

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from functools import lru_cache
+from itertools import zip_longest
 from typing import Literal
 
 from candela.price_list.sheets import HEADER_SEARCH_ROW_COUNT, Cell, Row, Sheet, format_cell
@@ -74,8 +75,26 @@ def find_header_row(sheet: Sheet) -> Row | None:
     if count_known_headings(best_row.cells) >= 2:
         return best_row
     widest_row = max(rows, key=Row.count_filled_cells)
-    has_digits = any(re.search(r"\d", format_cell(cell)) for cell in widest_row.cells)
-    return None if has_digits else widest_row
+    return None if _has_digits(widest_row) else widest_row
+
+
+def is_subheader(row: Row, header: Row) -> bool:
+    """Return whether `row` divides a merged heading, as "Dealer" and "MRP" divide "Price"."""
+    return (
+        row.number == header.number + 1
+        and row.cells[0] == ""
+        and row.count_filled_cells() > 1
+        and not _has_digits(row)
+        and any(cell != "" and header.get_cell(i) == "" for i, cell in enumerate(row.cells))
+    )
+
+
+def merge_subheader(subheader: Row, header: Row) -> Row:
+    cells: list[Cell] = []
+    for upper, lower in zip_longest(header.cells, subheader.cells, fillvalue=""):
+        is_complete = _match_heading(format_cell(lower)) is not None
+        cells.append(lower if is_complete else f"{upper} {lower}".strip())
+    return Row(subheader.number, cells)
 
 
 def count_known_headings(cells: Sequence[Cell]) -> int:
@@ -121,6 +140,10 @@ def _match_heading(heading: str) -> tuple[ColumnField, int] | None:
             if re.fullmatch(pattern, words):
                 return field, rank
     return None
+
+
+def _has_digits(row: Row) -> bool:
+    return any(re.search(r"\d", format_cell(cell)) for cell in row.cells)
 
 
 def _split_words(heading: str) -> str:

@@ -1,11 +1,16 @@
 """The columns and the data rows of a sheet."""
 
 from dataclasses import dataclass
-from itertools import islice
 
 from openpyxl.utils import get_column_letter
 
-from candela.price_list.headers import find_header_row, suggest_fields, suggests_included_gst
+from candela.price_list.headers import (
+    find_header_row,
+    is_subheader,
+    merge_subheader,
+    suggest_fields,
+    suggests_included_gst,
+)
 from candela.price_list.schemas import PriceListColumn, PriceListSheet
 from candela.price_list.sheets import Row, Sheet, format_cell
 
@@ -25,6 +30,8 @@ class Table:
 def find_table(sheet: Sheet) -> Table:
     header = find_header_row(sheet)
     rows = [row for row in sheet.rows if header is None or row.number > header.number]
+    if header and rows and is_subheader(rows[0], header):
+        header = merge_subheader(rows.pop(0), header)
     column_count = max(len(row.cells) for row in ([header, *rows] if header else rows))
     headings = [format_cell(header.get_cell(i)) if header else "" for i in range(column_count)]
     return Table(header, headings, rows)
@@ -61,4 +68,4 @@ def find_product_sheet_indexes(sheets: list[PriceListSheet]) -> list[int]:
 
 def _get_samples(rows: list[Row], column_index: int) -> list[str]:
     texts = (format_cell(row.get_cell(column_index))[:MAX_SAMPLE_LENGTH] for row in rows)
-    return list(islice(filter(None, texts), SAMPLE_COUNT))
+    return list(dict.fromkeys(filter(None, texts)))[:SAMPLE_COUNT]

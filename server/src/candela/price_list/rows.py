@@ -43,7 +43,20 @@ def parse_rows(sheet: Sheet, fields: list[ColumnField | None]) -> list[ParsedRow
     columns = _map_columns(table, fields)
     # In a CSV file, an unquoted comma moves every later value one column to the right.
     max_cell_count = len(table.header.cells) if table.header and sheet.name is None else None
-    rows = [_parse_row(row, table, columns, max_cell_count) for row in table.rows]
+    rows = []
+    # A later header that names other columns, which the mapping does not describe.
+    other_header: Row | None = None
+    for row in table.rows:
+        if _is_header(row, table):
+            other_header = None if _has_same_headings(row, columns) else row
+            rows.append(ParsedRow(row.number, skip_reason="This row holds column headings."))
+        elif skip_reason := _find_skip_reason(row, table):
+            rows.append(ParsedRow(row.number, skip_reason=skip_reason))
+        elif other_header:
+            error = f"The columns change at row {other_header.number}. Import this part separately."
+            rows.append(ParsedRow(row.number, errors=[error]))
+        else:
+            rows.append(_parse_row(row, columns, max_cell_count))
     _flag_duplicates(rows)
     return rows
 
@@ -70,12 +83,8 @@ def _map_columns(table: Table, fields: list[ColumnField | None]) -> list[MappedC
     return columns
 
 
-def _parse_row(
-    row: Row, table: Table, columns: list[MappedColumn], max_cell_count: int | None
-) -> ParsedRow:
-    parsed = ParsedRow(row.number, skip_reason=_find_skip_reason(row, table))
-    if parsed.skip_reason:
-        return parsed
+def _parse_row(row: Row, columns: list[MappedColumn], max_cell_count: int | None) -> ParsedRow:
+    parsed = ParsedRow(row.number)
     for position, heading, definition in columns:
         cell = row.get_cell(position)
         try:
@@ -103,10 +112,20 @@ def _find_skip_reason(row: Row, table: Table) -> str | None:
         return f"“{first_text[:MAX_QUOTED_LENGTH]}” is a heading or a note."
     if TOTAL_PATTERN.fullmatch(first_text) and not _has_second_text(row):
         return "This row is a total."
-    is_header_start = table.header and first_text in table.headings
-    if is_header_start and count_known_headings(row.cells) >= 2:
-        return "This row repeats the column headings."
     return None
+
+
+def _is_header(row: Row, table: Table) -> bool:
+    # The first test is only there to spare product rows the slower second one.
+    shares_heading = any(cell != "" and cell in table.headings for cell in row.cells[:3])
+    return shares_heading and count_known_headings(row.cells) >= 2
+
+
+def _has_same_headings(row: Row, columns: list[MappedColumn]) -> bool:
+    return all(
+        format_cell(row.get_cell(column.position)).lower() == column.heading.lower()
+        for column in columns
+    )
 
 
 def _has_second_text(row: Row) -> bool:
