@@ -12,6 +12,8 @@ interface PhotoSourceSheetProps {
   maxCount: number;
   /** Receives at least one photo, after the sheet has closed. */
   onPick: (photos: [LocalPhoto, ...LocalPhoto[]]) => unknown;
+  /** True from the choice of a source until the photos are downsized, which can take seconds. */
+  onBusyChange?: (isBusy: boolean) => void;
   onClose: () => void;
 }
 
@@ -20,6 +22,7 @@ export function PhotoSourceSheet({
   maxSide,
   maxCount,
   onPick,
+  onBusyChange,
   ...sheetProps
 }: PhotoSourceSheetProps) {
   const { photos, links } = useDevice();
@@ -53,12 +56,21 @@ export function PhotoSourceSheet({
     }
   }
 
+  function runPicker(pick: () => Promise<void>): Promise<void> {
+    onBusyChange?.(true);
+    return pick().finally(() => onBusyChange?.(false));
+  }
+
   return (
     <MenuSheet
       {...sheetProps}
       actions={[
-        { label: "Take a photo", icon: CameraIcon, onPress: takePhoto },
-        { label: "Choose from gallery", icon: ImagesIcon, onPress: pickFromGallery },
+        { label: "Take a photo", icon: CameraIcon, onPress: () => runPicker(takePhoto) },
+        {
+          label: "Choose from gallery",
+          icon: ImagesIcon,
+          onPress: () => runPicker(pickFromGallery),
+        },
       ]}
     />
   );

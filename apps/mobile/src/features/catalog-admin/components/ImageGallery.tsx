@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { showToast } from "@/components/overlay/toasts";
 import { PhotoSourceSheet } from "@/components/PhotoSourceSheet";
 import { Section } from "@/components/Section";
+import { Skeleton } from "@/components/Skeleton";
 import { type MenuAction, MenuSheet } from "@/components/sheet/MenuSheet";
 import type { ImageUpload, ImageUploads } from "../hooks/useImageUploads";
 import { MAX_IMAGE_COUNT, moveItem } from "../lib/productForm";
@@ -26,7 +27,8 @@ interface ImageGalleryProps {
 }
 
 export function ImageGallery({ noun, footnote, urls, imageUploads, onChange }: ImageGalleryProps) {
-  const { uploads, addPhotos, retryUpload, removeUpload } = imageUploads;
+  const { uploads, isPreparing, setIsPreparing, addPhotos, retryUpload, removeUpload } =
+    imageUploads;
   const [isPicking, setIsPicking] = useState(false);
   const [menu, setMenu] = useState<{ title: string; actions: MenuAction[] } | null>(null);
   const freeCount = MAX_IMAGE_COUNT - urls.length - uploads.length;
@@ -86,7 +88,8 @@ export function ImageGallery({ noun, footnote, urls, imageUploads, onChange }: I
             onPress={() => openFailureMenu(upload)}
           />
         ))}
-        {freeCount > 0 && (
+        {isPreparing && <Skeleton className="h-[88px] w-[88px] rounded-2xl" />}
+        {freeCount > 0 && !isPreparing && (
           <AddImageTile label={`Add ${noun.toLowerCase()}s`} onPress={() => setIsPicking(true)} />
         )}
       </View>
@@ -96,6 +99,7 @@ export function ImageGallery({ noun, footnote, urls, imageUploads, onChange }: I
           maxSide={MAX_IMAGE_SIDE}
           maxCount={freeCount}
           onPick={addPhotos}
+          onBusyChange={setIsPreparing}
           onClose={() => setIsPicking(false)}
         />
       )}

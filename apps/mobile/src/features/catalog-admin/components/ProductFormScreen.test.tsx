@@ -116,6 +116,14 @@ it("restores a removed photo to its position on Undo", async () => {
   expect((await saveChanges(app)).catalogImageUrls).toEqual([FIRST_URL, SECOND_URL]);
 });
 
+it("cannot save while the picker is still preparing photos", async () => {
+  const app = await openForm();
+  jest.spyOn(app.device.photos, "pickPhotos").mockReturnValue(new Promise(() => undefined));
+  await pressButton(app, "Add client renders");
+  await pressButton(app, "Choose from gallery");
+  expect(screen.getByRole("button", { name: "Uploading pictures" })).toBeDisabled();
+});
+
 it("does not save until a failed upload is retried", async () => {
   const app = await openForm();
   app.api.failNext("media.uploadImage", createNetworkError());

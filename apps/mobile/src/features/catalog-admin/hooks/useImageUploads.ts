@@ -17,6 +17,7 @@ export function useImageUploads(onUploaded: (url: string) => void) {
   const { media } = useApi();
   const { createUuid } = useDevice();
   const [uploads, setUploads] = useState<readonly ImageUpload[]>([]);
+  const [isPreparing, setIsPreparing] = useState(false);
   const queueRef = useRef(Promise.resolve());
 
   function updateUpload(id: string, changes: Partial<ImageUpload>): void {
@@ -42,6 +43,9 @@ export function useImageUploads(onUploaded: (url: string) => void) {
 
   return {
     uploads,
+    isBusy: isPreparing || uploads.some((upload) => !upload.hasFailed),
+    isPreparing,
+    setIsPreparing,
     removeUpload,
     addPhotos(photos: readonly LocalFile[]): void {
       const added = photos.map((photo) => ({

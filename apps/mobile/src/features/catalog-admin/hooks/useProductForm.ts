@@ -66,7 +66,7 @@ export function useProductForm(product: Product | undefined) {
     control: form.control,
     photos,
     renders,
-    isUploading: uploads.some((upload) => !upload.hasFailed),
+    isUploading: photos.imageUploads.isBusy || renders.imageUploads.isBusy,
     submit: useFormSubmit(form, saveContent),
     confirmDelete,
   };

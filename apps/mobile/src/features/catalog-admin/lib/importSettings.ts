@@ -7,6 +7,7 @@ export const FIELD_LABELS: Record<ColumnField, string> = {
   modelNo: "Model number",
   name: "Name",
   price: "Price",
+  extraSpec: "Extra spec",
   brand: "Brand",
   type: "Type",
   gstRate: "GST rate",
@@ -17,7 +18,6 @@ export const FIELD_LABELS: Record<ColumnField, string> = {
   cutOut: "Cut-out",
   beamAngle: "Beam angle",
   ipRating: "IP rating",
-  extraSpec: "Extra spec",
 };
 
 export function getColumns(priceList: PriceList, sheetIndex: number): PriceListColumn[] {
