@@ -4,7 +4,7 @@ import type { FileChooser, Page } from "@playwright/test";
 
 type ChosenFiles = Parameters<FileChooser["setFiles"]>[0];
 
-export function getDemoFilePath(relativePath: string): string {
+function getDemoFilePath(relativePath: string): string {
   return path.join(DEV_DIRECTORY, "demo/catalog", relativePath);
 }
 
@@ -13,7 +13,7 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
 }
 
 /** Presses the button `name` and answers the file chooser that it opens. */
-export async function chooseFiles(page: Page, name: string, files: ChosenFiles): Promise<void> {
+async function chooseFiles(page: Page, name: string, files: ChosenFiles): Promise<void> {
   const chooser = page.waitForEvent("filechooser");
   await pressButton(page, name);
   await (await chooser).setFiles(files);

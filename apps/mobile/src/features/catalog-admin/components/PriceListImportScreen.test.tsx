@@ -1,11 +1,7 @@
 import { ADMIN, buildProduct } from "@dev/fake-api/builders";
+import { pressButton } from "@dev/testing/pressButton";
 import { renderApp } from "@dev/testing/renderApp";
 import { screen } from "@testing-library/react-native";
-
-async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole("button", { name }));
-  await app.flushAsyncWork();
-}
 
 async function chooseFile(byteCount = 1000) {
   const products = [buildProduct({ modelNo: "LS-DL12", price: 1000 })];

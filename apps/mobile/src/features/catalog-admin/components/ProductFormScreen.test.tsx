@@ -1,4 +1,5 @@
 import { ADMIN, buildProduct } from "@dev/fake-api/builders";
+import { pressButton } from "@dev/testing/pressButton";
 import { renderApp } from "@dev/testing/renderApp";
 import { screen } from "@testing-library/react-native";
 import { createNetworkError } from "@/api/errors";
@@ -9,11 +10,6 @@ const PRODUCT = buildProduct({
   extraSpecs: { Finish: "White" },
   catalogImageUrls: [FIRST_URL, SECOND_URL],
 });
-
-async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole("button", { name }));
-  await app.flushAsyncWork();
-}
 
 async function fillFields(app, textsByLabel: Record<string, string>) {
   for (const [label, text] of Object.entries(textsByLabel)) {

@@ -1,13 +1,9 @@
 import { failMotionJobs } from "@dev/fake-api/motion";
+import { pressButton } from "@dev/testing/pressButton";
 import { renderApp } from "@dev/testing/renderApp";
 import { act, screen } from "@testing-library/react-native";
 
 const VIDEO_LABEL = "Video of the lights coming on";
-
-async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole("button", { name }));
-  await app.flushAsyncWork();
-}
 
 async function openWithFrames() {
   const app = await renderApp("/motion");
