@@ -17,10 +17,10 @@ SHORTLIST_SIZE = 100
 MIN_LAMP_PROBABILITY = 0.15
 LAMP_SCORE_FACTOR = 0.75
 """Lowers the required score when the model recognizes a lamp in the photo."""
-MIN_LISTED_SCORE = 0.1
-# The same product in a room typically has a margin of 0.2 to 0.35, and its own packshot 0.55.
-MARGINS = (0, 0.13, 0.2, 0.28, 0.36, 0.6)
-SCORES = (0, 0.45, 0.68, 0.86, 0.95, 1)
+MIN_LISTED_SCORE = 0.05
+# The same product in a room typically has a margin of 0.25 to 0.45, and a room alone 0.2.
+MARGINS = (0.08, 0.225, 0.3, 0.38, 0.48, 0.7)
+SCORES = (0, 0.45, 0.68, 0.85, 0.95, 1)
 
 
 def select_shortlist(query: QueryDescription, embeddings: Floats) -> NDArray[np.intp]:
