@@ -43,6 +43,14 @@ def test_quantity_can_share_a_cell_with_its_unit():
     """) == [("Downlight", 24), ("LED strip", 60)]
 
 
+def test_narrow_columns_that_run_together_are_separated():
+    assert read_rows("""
+        Sr   Particulars    Unit    Qty      Rate
+        1    Downlight       Nos 278.00  2,280.00
+        2    Wall light     Each    6.00 8,370.00
+    """) == [("Downlight", 278), ("Wall light", 6)]
+
+
 def test_unit_can_wrap_under_its_quantity():
     assert read_rows("""
         Sr   Particulars            Qty

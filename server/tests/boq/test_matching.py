@@ -98,6 +98,10 @@ def test_accessory_is_not_matched_to_the_light_that_it_serves(match_row, text):
     assert match_row(text) is None
 
 
+def test_labour_is_not_matched_to_the_light_that_it_handles(match_row):
+    assert match_row("Dismantling of existing 12W recessed downlights") is None
+
+
 def test_long_specification_matches_by_its_opening(match_row):
     text = (
         "10 W LED bollard luminaire of extruded aluminium for the lawn, on a concrete foundation"

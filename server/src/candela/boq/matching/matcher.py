@@ -8,6 +8,7 @@ from uuid import UUID
 from candela.boq.matching.model_numbers import Citation, ModelNumberIndex
 from candela.boq.matching.wording import (
     has_model_reference,
+    is_labour,
     remove_boilerplate,
     shorten_specification,
     split_purpose,
@@ -51,6 +52,8 @@ class RowMatcher:
 
     def match_row(self, text: str, parent_text: str = "", section: str = "") -> ProductMatch | None:
         """Match by model number, and otherwise by description."""
+        if is_labour(text) or is_labour(parent_text):
+            return None
         text = self._remove_served_fixture(text)
         described = self._match_description(text, parent_text, section)
         own_citations = self._model_index.find_citations(text)

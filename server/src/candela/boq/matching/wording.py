@@ -35,6 +35,11 @@ _LOWER_BOUND = re.compile(
 _WATTAGE = re.compile(r"(?:\d+\s?x\s?)?\d+(?:\.\d+)?\s?W(?:atts?)?\b", re.IGNORECASE)
 _MAX_SHORT_WORD_COUNT = 22
 _MIN_OPENING_WORD_COUNT = 7
+_LABOUR = re.compile(
+    r"\W*(?:dismantl|remov(?:al|ing)|shifting|re-?fixing|re-?install|repair|servicing|labou?r\s"
+    r"|(?:installation|fixing|fitting)\s(?:charges|only)|credit\sfor|buy\W?back)",
+    re.IGNORECASE,
+)
 _MODEL_CUE = r"(?:cat(?:alog(?:ue)?)?\W*(?:no|ref)|model(?:\W*no)?|code|ref|sku)"
 _REFERENCE = re.compile(rf"\b{_MODEL_CUE}\W+(?:[a-z]+[-\s/]?){{0,3}}\d[\w-]*", re.IGNORECASE)
 _ENDS_WITH_CUE = re.compile(rf"\b{_MODEL_CUE}\W*$", re.IGNORECASE)
@@ -89,6 +94,11 @@ def split_purpose(description: str) -> tuple[str, str]:
         " for "
     )
     return head, purpose
+
+
+def is_labour(text: str) -> bool:
+    """Whether `text` is work on lights that exist already, such as `Dismantling of wall lights`."""
+    return _LABOUR.match(_OPENING.sub("", text)) is not None
 
 
 def has_tender_opening(text: str) -> bool:

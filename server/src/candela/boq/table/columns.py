@@ -1,5 +1,6 @@
 """Divides the phrases of a table into columns, by ruling lines and by gutters."""
 
+import re
 from dataclasses import dataclass, field, replace
 from itertools import groupby, pairwise
 
@@ -37,6 +38,19 @@ def find_value_phrases(phrases: list[Phrase], text_height: float) -> list[Phrase
             for other in phrases
         )
     ]
+
+
+def split_adjacent_values(phrase: Phrase) -> list[Phrase]:
+    """Separate the cells of narrow columns that were read as one phrase: `Nos 6.00 8,370.00`."""
+    texts = [word.text for word in phrase.words]
+    if len(texts) < 2 or not all(map(is_value, texts)):
+        return [phrase]
+    # `24 Nos` is one cell, and `1, 200` or `24 .00` is one number with a false space.
+    has_broken_number = re.search(
+        r"[.,] \d| [.,]|^\d \d\d$", " ".join(t for t in texts if not is_unit(t))
+    )
+    is_one_cell = has_broken_number or (len(texts) == 2 and is_unit(texts[1]))
+    return [phrase] if is_one_cell else [replace(phrase, words=(word,)) for word in phrase.words]
 
 
 def _find_covered_spans(phrases: list[Phrase]) -> list[tuple[int, int]]:

@@ -18,7 +18,12 @@ from candela.boq.table.cells import (
     split_inline_quantity,
     split_serial,
 )
-from candela.boq.table.columns import Column, find_columns, find_value_phrases
+from candela.boq.table.columns import (
+    Column,
+    find_columns,
+    find_value_phrases,
+    split_adjacent_values,
+)
 from candela.boq.table.headers import Heading, find_headers
 from candela.boq.table.quantities import (
     Quantity,
@@ -64,11 +69,12 @@ def _split_tables(page: Page, text_height: float) -> Iterator[tuple[list[Phrase]
         [[], *headers], pairwise([float("-inf"), *tops, float("inf")]), strict=True
     ):
         body = [
-            phrase
+            part
             for phrase in page.phrases
             if top < phrase.center_y < bottom
             and phrase not in header
             and not _PAGE_FURNITURE.fullmatch(phrase.text)
+            for part in split_adjacent_values(phrase)
         ]
         number_count = sum(
             not is_unit(value.text) for value in find_value_phrases(body, text_height)

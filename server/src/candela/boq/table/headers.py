@@ -38,7 +38,10 @@ _PATTERNS = [
         (Heading.IGNORED, r"\bhsn|\bsac\b|gst|\btax|disc\b|discount|\bdsr|\bsor\b|location|\barea"),
         (Heading.IGNORED, r"\broom|\bzone|\bspace|image|photo|picture|symbol|legend|\btag\b"),
         (Heading.DESCRIPTION, r"descr|particular|nomenclature|details|item.*work|name of"),
-        (Heading.MODEL, r"model|\bcat\b|catalog|\bcode|\bsku|part\W*no|\bmake|brand|\bref"),
+        (
+            Heading.MODEL,
+            r"model|\bcat\b|catalog|\bcode|\bsku|part\W*no|\bmake|brand|\bref(?:erence)?\b",
+        ),
         (Heading.REMARKS, r"remark|comment|\bnotes?\b"),
         (Heading.SERIAL, r"^\W*(?:s[lir1]?\W*n[o0]?\b|s[lir1]\b|serial|item\W*n[o0]|#)"),
         (Heading.UNIT, r"\bunits?\b|\bu\W?[o0]\W?m\b|^per$"),
@@ -134,6 +137,12 @@ def _is_header(phrases: list[Phrase]) -> bool:
     headings = _collect_headings(phrases)
     if any(len(phrase.words) > _MAX_LINE_WORD_COUNT for phrase in phrases):
         return False
+    # The words of a justified line are separate phrases too, and some of them look like headings.
+    prose_count = sum(
+        phrase.text[0].islower() and not _is_heading_word(phrase) for phrase in phrases
+    )
+    if prose_count > len(phrases) / 4:
+        return False
     has_subject = bool(headings & {Heading.DESCRIPTION, Heading.MODEL, Heading.SPECIFICATION})
     has_quantity = bool(headings & {Heading.QUANTITY, Heading.TOTAL_QUANTITY})
     if len(headings) >= 3:
@@ -143,7 +152,7 @@ def _is_header(phrases: list[Phrase]) -> bool:
         len(phrase.words) > 1 and not re.match("descr", phrase.text, re.IGNORECASE)
         for phrase in phrases
     )
-    return has_subject and not is_row_like and (has_quantity or len(phrases) >= 4)
+    return has_subject and not is_row_like and (has_quantity or Heading.TOTAL in headings)
 
 
 def find_headers(page: Page, text_height: float) -> list[list[Phrase]]:

@@ -47,7 +47,7 @@ def _is_successor(serial: str, previous_serial: str) -> bool:
     """Whether the numeric `serial` can follow `previous_serial`, as `2.1` can follow `1.7`."""
     numbers, previous_numbers = (re.findall(r"\d+", text) for text in (serial, previous_serial))
     steps = [int(new) - int(old) for new, old in zip(numbers, previous_numbers, strict=False)]
-    return serial.strip(".") == "1" or 0 < next(filter(None, steps), 1) <= 3
+    return 0 < next(filter(None, steps), 1) <= 3
 
 
 def _is_child(entry: Entry, parent: Entry, previous: Entry) -> bool:
@@ -144,7 +144,9 @@ def _is_item_without_quantity(entry: Entry, items: list[Entry], is_listed: bool)
         return False
     item_depths = {_get_serial_depth(item.serial) for item in items if item.serial}
     if entry.serial:
-        return is_listed or _get_serial_depth(entry.serial) in item_depths
+        is_numbered_alike = _get_serial_depth(entry.serial) in item_depths
+        # The terms under a table start again from 1.
+        return is_listed or (is_numbered_alike and entry.serial.strip(")") != "1.")
     return is_listed and not item_depths
 
 
