@@ -57,6 +57,8 @@ test("capture and review", async ({ page, context }) => {
   await capture(page, "boq-review-states");
   await pressButton(page, "See the pages");
   await capture(page, "boq-page-viewer");
+  await page.getByRole("img", { name: "Photo of page 1" }).dblclick();
+  await capture(page, "boq-page-viewer-zoomed");
 });
 
 test("denied camera and unreadable page", async ({ page }) => {

@@ -46,7 +46,7 @@ _ENDS_WITH_CUE = re.compile(rf"\b{_MODEL_CUE}\W*$", re.IGNORECASE)
 
 
 def repair_text(text: str) -> str:
-    """Correct `2oW`, `1P65` and `c0mplete`, and restore the space after a comma."""
+    """Correct `2oW`, `1P65` and `c0mplete`, and commas read as points or without a space."""
 
     def repair_measure(match: re.Match[str]) -> str:
         has_digit = any(map(str.isdigit, match[0]))
@@ -58,6 +58,7 @@ def repair_text(text: str) -> str:
         return (match["cap"] or "IP") + match["digits"].translate(_DIGIT_CONFUSIONS)
 
     text = _RATING.sub(repair_rating, _MEASURE.sub(repair_measure, text))
+    text = re.sub(r"(?<=[a-z]{5})\.(?= [a-z])|(?<=\d[WK])\.(?= [a-z\d])", ",", text)
     text = _GARBLED_WATT.sub(" Watt", text)
     text = re.sub(r"(?<=\d)[wk]\b", lambda match: match[0].upper(), text)
     return re.sub(

@@ -60,9 +60,10 @@ export function CaptureScreen({ quotationId, upload }: CaptureScreenProps) {
       {!isFull && (
         <View className="flex-row gap-2">
           <Button
-            label="Next page"
+            label="Add page"
             icon={CameraIcon}
             variant="secondary"
+            size="small"
             className="flex-1"
             onPress={capture.addFromCamera}
           />
@@ -70,6 +71,7 @@ export function CaptureScreen({ quotationId, upload }: CaptureScreenProps) {
             label="Gallery"
             icon={ImagesIcon}
             variant="secondary"
+            size="small"
             className="flex-1"
             onPress={capture.addFromGallery}
           />
@@ -98,8 +100,8 @@ export function CaptureScreen({ quotationId, upload }: CaptureScreenProps) {
         {pageCount === 0 ? (
           <EmptyState
             icon={FileTextIcon}
-            title="Fill the quotation from a BOQ"
-            message={`Photograph up to ${MAX_PAGE_COUNT} printed pages. Lay each one flat, with the whole table in view.`}
+            title="Import a printed BOQ"
+            message={`Photograph up to ${MAX_PAGE_COUNT} pages, each lying flat with its whole table in view.`}
           >
             <Button
               label="Take photo"

@@ -14,7 +14,7 @@ import { Text } from "@/components/Text";
 import { ProductPickerSheet } from "@/features/search/components/ProductPickerSheet";
 import { useDocuments } from "@/features/sync/hooks/useDocuments";
 import { useWorkspace } from "@/features/sync/hooks/useWorkspace";
-import { formatQuantity, joinDetails } from "@/lib/text";
+import { formatQuantity } from "@/lib/text";
 import { useBoqDraft } from "../hooks/useBoqDraft";
 import { useImportRows } from "../hooks/useImportRows";
 import { useReviewActions } from "../hooks/useReviewActions";
@@ -50,10 +50,12 @@ export function ReviewScreen({ quotationId, rows, onImported }: ReviewScreenProp
 
   const counts = countStatuses(rows, (id) => workspace.getDocument("products", id));
   const itemCount = counts.matched + counts.doubtful + counts.custom;
-  const note = joinDetails([
+  const note = [
     counts.doubtful > 0 && `${formatQuantity(counts.doubtful, "row")} to check`,
     describeOmissions(counts),
-  ]);
+  ]
+    .filter(Boolean)
+    .join(". ");
   const menuIndex = sheet?.kind === "menu" ? rows.findIndex(({ id }) => id === sheet.rowId) : -1;
   const menuRow = rows[menuIndex];
   const [firstUnreadNumber] = draft.unreadPageNumbers;

@@ -58,7 +58,7 @@ export function ZoomablePhoto({ uri, label, quarterTurnCount }: ZoomablePhotoPro
         aria-label={label}
         collapsable={false}
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-        className="flex-1 items-center justify-center overflow-hidden bg-gray-3"
+        className="mt-2 flex-1 items-center justify-center overflow-hidden bg-gray-3"
       >
         <Animated.View style={[{ position: "absolute" }, animatedStyle]}>
           <Image
