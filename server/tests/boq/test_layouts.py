@@ -280,6 +280,14 @@ def test_sub_item_with_a_garbled_serial_keeps_its_parent():
     """)[1] == ("Supply of the following downlights > 12W", 10)
 
 
+def test_parent_can_print_the_unit_of_its_sub_items():
+    assert read_rows("""
+        No.   Description                         Unit   Qty
+        1     Supply of the following downlights  Nos
+        a)    7W                                          36
+    """) == [("Supply of the following downlights > 7W", 36)]
+
+
 def test_ditto_row_refers_to_the_row_above():
     assert read_rows("""
         No.   Description                Unit   Qty

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from candela.boq.matching.wording import has_tender_opening
 from candela.boq.page import Page
@@ -9,7 +10,7 @@ from candela.boq.table.cells import is_note, is_total
 from candela.boq.table.entries import Entry, read_entries
 from candela.boq.table.quantities import Quantity
 
-_INTRODUCTION = re.compile(r"following|as\s(?:under|below|follows)|:\W?$", re.IGNORECASE)
+_INTRODUCTION = re.compile(r"following|\bbelow\b|as\s(?:under|follows)|:\W?$", re.IGNORECASE)
 _ATTRIBUTE = re.compile(
     r"\W*(?:(?:make|model|cat|ref|approved)\b|[\w .]{2,20}:\s*\w)", re.IGNORECASE
 )
@@ -47,7 +48,7 @@ def _is_successor(serial: str, previous_serial: str) -> bool:
     """Whether the numeric `serial` can follow `previous_serial`, as `2.1` can follow `1.7`."""
     numbers, previous_numbers = (re.findall(r"\d+", text) for text in (serial, previous_serial))
     steps = [int(new) - int(old) for new, old in zip(numbers, previous_numbers, strict=False)]
-    return 0 < next(filter(None, steps), 1) <= 3
+    return 0 < next(filter(None, steps), 0) <= 3
 
 
 def _is_child(entry: Entry, parent: Entry, previous: Entry) -> bool:
@@ -122,14 +123,30 @@ def _join_continuations(entries: list[Entry]) -> list[Entry]:
     return joined
 
 
+def _clear_parent_units(entries: list[Entry]) -> list[Entry]:
+    """A paragraph may print the unit of its sub-items, which does not make it an item."""
+
+    def is_parent(entry: Entry, following: Entry) -> bool:
+        depth, following_depth = (_get_serial_depth(e.serial) for e in (entry, following))
+        has_only_unit = entry.quantity == Quantity(None) and not entry.has_rate
+        return has_only_unit and following.quantity is not None and 0 < depth < following_depth
+
+    return [
+        replace(entry, quantity=None) if is_parent(entry, following) else entry
+        for entry, following in pairwise(entries)
+    ] + entries[-1:]
+
+
 def _has_sub_items(entry: Entry, following: Entry | None) -> bool:
     """Whether `entry`, which has no quantity, only introduces what follows it."""
     if following is None or entry.has_rate or not _is_child(following, entry, entry):
         return False
-    is_fragment = len(following.text.split()) <= _MAX_FRAGMENT_WORD_COUNT // 2
+    word_count = len(following.text.split())
+    is_fragment = word_count <= _MAX_FRAGMENT_WORD_COUNT // 2
     if _is_section_heading(entry):
         is_lettered = _get_serial_depth(following.serial) > 4
         return not entry.text.isupper() and (is_fragment or is_lettered)
+    is_fragment |= has_tender_opening(entry.text) and word_count <= _MAX_FRAGMENT_WORD_COUNT
     return bool(entry.serial or following.serial or is_fragment or _INTRODUCTION.search(entry.text))
 
 
@@ -152,7 +169,7 @@ def _is_item_without_quantity(entry: Entry, items: list[Entry], is_listed: bool)
 
 def extract_rows(pages: list[Page]) -> list[TableRow]:
     """Return the items of a BOQ whose `pages` are in order."""
-    entries = _join_continuations(read_entries(pages))
+    entries = _clear_parent_units(_join_continuations(read_entries(pages)))
     items = [entry for entry in entries if entry.quantity]
     rows: list[TableRow] = []
     parents: list[Entry] = []
