@@ -1,6 +1,7 @@
 """Turns similarities into the products and scores that Scan shows."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from functools import partial
 from uuid import UUID
 
@@ -13,6 +14,8 @@ from candela.search.scan.parallel import map_in_parallel
 from candela.search.scan.query import QueryDescription
 from candela.search.scan.similarity import Signature, measure_margins, score_windows
 
+COARSE_DIMENSION = 128
+COARSE_SHORTLIST_SIZE = 1500
 SHORTLIST_SIZE = 100
 MIN_LAMP_PROBABILITY = 0.15
 LAMP_SCORE_FACTOR = 0.75
@@ -24,8 +27,13 @@ SCORES = (0, 0.45, 0.68, 0.85, 0.95, 1)
 
 
 def select_shortlist(query: QueryDescription, embeddings: Floats) -> NDArray[np.intp]:
-    halves = map_in_parallel(partial(score_windows, query), np.array_split(embeddings, 2))
-    return select_top_indices(np.concatenate(halves), SHORTLIST_SIZE)
+    """Return the rows with the best windows, after a cheaper pass over the main components."""
+    # A projection's columns are in ascending order of variance.
+    coarse_query = replace(query, windows=query.windows[:, -COARSE_DIMENSION:])
+    halves = np.array_split(embeddings[:, -COARSE_DIMENSION:], 2)
+    coarse_scores = np.concatenate(map_in_parallel(partial(score_windows, coarse_query), halves))
+    rows = select_top_indices(coarse_scores, COARSE_SHORTLIST_SIZE)
+    return rows[select_top_indices(score_windows(query, embeddings[rows]), SHORTLIST_SIZE)]
 
 
 def rank_products(
