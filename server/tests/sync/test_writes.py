@@ -153,6 +153,16 @@ def test_edit_of_a_shared_quotation_keeps_what_the_client_saw(put, draft, get_ea
     assert get_earlier_versions() == [("sharedEdit", 1)]
 
 
+def test_edit_of_a_sent_quotation_without_a_link_keeps_what_was_sent(
+    put, draft, get_earlier_versions
+):
+    sent = put(set_state(draft, "sent"))
+
+    put(edit_quantity(sent, 5))
+
+    assert get_earlier_versions() == [("sharedEdit", 1)]
+
+
 def test_stale_draft_keeps_its_edit_and_leaves_the_state_and_link(put, draft):
     share_and_open(draft)
 

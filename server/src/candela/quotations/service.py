@@ -87,7 +87,7 @@ class QuotationWriter(DocumentWriter[Quotation, QuotationInput]):
                 updated_at=self.updated_at,
                 reason="conflict",
             )
-        elif conflict == "won" or stored.share_token:
+        elif conflict == "won" or stored.state != "draft":
             keep_earlier_version(
                 stored,
                 QuotationContent.model_validate(stored),
