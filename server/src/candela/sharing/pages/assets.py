@@ -1,8 +1,6 @@
 """The pages' stylesheet, fonts and scripts, served from memory under a content hash."""
 
-import base64
 import hashlib
-import re
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
@@ -10,8 +8,17 @@ from pathlib import Path
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 STYLES_DIRECTORY = STATIC_DIRECTORY / "styles"
 # In cascade order.
-STYLESHEET_NAMES = ("base", "components", "quotation", "items", "actions", "lookbook", "media")
-MIME_TYPES_BY_SUFFIX = {".js": "text/javascript", ".svg": "image/svg+xml"}
+STYLESHEET_NAMES = (
+    "fonts",
+    "base",
+    "components",
+    "quotation",
+    "items",
+    "actions",
+    "lookbook",
+    "media",
+)
+MIME_TYPES_BY_SUFFIX = {".js": "text/javascript", ".svg": "image/svg+xml", ".woff2": "font/woff2"}
 
 
 @dataclass(frozen=True, slots=True)
@@ -30,20 +37,7 @@ def load_assets() -> dict[str, Asset]:
     }
     stylesheets = [STYLES_DIRECTORY / f"{name}.css" for name in STYLESHEET_NAMES]
     assets["styles.css"] = Asset(b"\n".join(path.read_bytes() for path in stylesheets), "text/css")
-    assets["fonts.css"] = Asset(_build_font_stylesheet().encode(), "text/css")
     return assets
-
-
-def _build_font_stylesheet() -> str:
-    """Embed the fonts, so that the first paint has them and no swap shifts the layout."""
-
-    def embed_font(match: re.Match[str]) -> str:
-        content = base64.b64encode((STYLES_DIRECTORY / match[1]).read_bytes()).decode()
-        return f'url("data:font/woff2;base64,{content}")'
-
-    return re.sub(
-        r'url\("(.+?)"\)', embed_font, (STYLES_DIRECTORY / "fonts.css").read_text("utf-8")
-    )
 
 
 @cache

@@ -20,8 +20,10 @@
 <meta property="og:image:height" content="630">
 <meta name="twitter:card" content="summary_large_image">
 {% endif %}
+<link rel="preload" href="{{ assets }}/fonts/instrument-serif.woff2" as="font" crossorigin>
+<link rel="preload" href="{{ assets }}/fonts/inter-regular.woff2" as="font" crossorigin>
+<link rel="preload" href="{{ assets }}/fonts/inter-semibold.woff2" as="font" crossorigin>
 <link rel="stylesheet" href="{{ assets }}/styles.css">
-<link rel="stylesheet" href="{{ assets }}/fonts.css">
 <link rel="icon" href="{{ assets }}/favicon.svg">
 {% if link_path %}
 <script type="module" src="{{ assets }}/scripts/main.js"></script>

@@ -1,15 +1,21 @@
-/* The server replaces each URL with the font itself. */
+/*
+ * URLs are relative to the concatenated styles.css, at the assets root. The fonts are preloaded.
+ * If Inter is late, the similar system font stays, so that the layout does not shift.
+ */
 @font-face {
   font-family: Inter;
   font-weight: 400;
-  src: url("../fonts/inter-regular.woff2") format("woff2");
+  font-display: optional;
+  src: url("fonts/inter-regular.woff2") format("woff2");
 }
 @font-face {
   font-family: Inter;
   font-weight: 600;
-  src: url("../fonts/inter-semibold.woff2") format("woff2");
+  font-display: optional;
+  src: url("fonts/inter-semibold.woff2") format("woff2");
 }
 @font-face {
   font-family: "Instrument Serif";
-  src: url("../fonts/instrument-serif.woff2") format("woff2");
+  font-display: swap;
+  src: url("fonts/instrument-serif.woff2") format("woff2");
 }
