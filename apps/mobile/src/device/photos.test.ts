@@ -49,6 +49,11 @@ it("reports a denied camera", async () => {
   expect(await photos.takePhoto(OPTIONS)).toEqual({ status: "denied" });
 });
 
+it("reports a denied camera when storage access is refused at launch", async () => {
+  ImagePicker.launchCameraAsync.mockRejectedValue({ code: "ERR_USER_REJECTED_PERMISSIONS" });
+  expect(await photos.takePhoto(OPTIONS)).toEqual({ status: "denied" });
+});
+
 it("reports a cancelled camera", async () => {
   ImagePicker.launchCameraAsync.mockResolvedValue(CANCELLED);
   expect(await photos.takePhoto(OPTIONS)).toEqual({ status: "cancelled" });

@@ -48,7 +48,17 @@ export const photos: Photos = {
     if (!(await requestCameraPermissionsAsync()).granted) {
       return { status: "denied" };
     }
-    const asset = (await launchCameraAsync({ mediaTypes: ["images"] })).assets?.[0];
+    const result = await launchCameraAsync({ mediaTypes: ["images"] }).catch((error) => {
+      // Android 9 and earlier also ask for storage access here.
+      if (error?.code === "ERR_USER_REJECTED_PERMISSIONS") {
+        return null;
+      }
+      throw error;
+    });
+    if (!result) {
+      return { status: "denied" };
+    }
+    const asset = result.assets?.[0];
     return asset
       ? { status: "picked", value: await convertPhoto(asset.uri, options) }
       : { status: "cancelled" };
