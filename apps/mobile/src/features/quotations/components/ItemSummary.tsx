@@ -7,7 +7,8 @@ import { joinDetails } from "@/lib/text";
 import { useIsNarrow } from "../hooks/useIsNarrow";
 import { calculateLineTotal } from "../lib/totals";
 
-// Touches on the text reach the row's button, which lies beneath it.
+// Touches on the text reach the row's button, which lies beneath it. Android's Text ignores
+// pointerEvents, so only a View takes these styles.
 const styles = StyleSheet.create({
   text: { pointerEvents: "none" },
   container: { pointerEvents: "box-none" },
@@ -51,9 +52,11 @@ export function ItemSummary({ item, thumbnail, trailing }: ItemSummaryProps) {
     </Text>
   );
   const note = item.note ? (
-    <Text variant="footnote" tone="accent" numberOfLines={2} style={styles.text}>
-      {item.note}
-    </Text>
+    <View style={styles.text}>
+      <Text variant="footnote" tone="accent" numberOfLines={2}>
+        {item.note}
+      </Text>
+    </View>
   ) : null;
 
   if (isNarrow) {

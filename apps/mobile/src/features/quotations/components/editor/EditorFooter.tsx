@@ -1,7 +1,7 @@
 import { CaretUpIcon } from "phosphor-react-native/src/icons/CaretUp";
 import { FilePdfIcon } from "phosphor-react-native/src/icons/FilePdf";
 import { LinkIcon } from "phosphor-react-native/src/icons/Link";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Icon } from "@/components/Icon";
@@ -9,11 +9,16 @@ import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { useDocumentSelector } from "@/features/sync/hooks/useDocument";
 import { formatRupees } from "@/lib/money";
+import { MAX_FONT_SCALE } from "@/lib/theme";
 import { useEditedContent, useHasWorkingCopy } from "../../hooks/useEditedContent";
 import { useEditor } from "../../hooks/useEditor";
 import { getSaveLabel } from "../../hooks/useEditorChecks";
 import { useEditorCommands } from "../../hooks/useEditorCommands";
 import { calculateTotals } from "../../lib/totals";
+
+/** The width of the PDF and share buttons without the label, and of the label at text scale 1. */
+const BUTTONS_WIDTH = 126;
+const SHARE_LABEL_WIDTH = 78;
 
 const TOTAL_CAPTION = (
   <View className="flex-row items-center gap-1">
@@ -62,6 +67,7 @@ function UnsavedNotice() {
 export function EditorFooter() {
   const { quotationId, isReordering, setIsReordering } = useEditor();
   const commands = useEditorCommands();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const hasWorkingCopy = useHasWorkingCopy(quotationId);
   const hasLink = useDocumentSelector("quotations", quotationId, (quotation) =>
     Boolean(quotation?.shareToken),
@@ -84,11 +90,15 @@ export function EditorFooter() {
       </>
     );
   }
-  // The buttons wrap to their own line beside a long total or with large text.
+  // The buttons wrap to their own line beside a long total or with large text. They need a
+  // flexBasis: Yoga measures a row that has a growing child at the full width, so it always wraps.
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <GrandTotal />
-      <View className="grow flex-row gap-2">
+      <View
+        className="grow flex-row gap-2"
+        style={{ flexBasis: BUTTONS_WIDTH + SHARE_LABEL_WIDTH * fontScale }}
+      >
         <IconButton
           icon={FilePdfIcon}
           label="Export PDF"
