@@ -23,6 +23,17 @@ it("announces an open on any screen and leads to the panel", async () => {
   expect(app.getPathname()).toBe(`/quotation/${quotation.id}`);
 });
 
+it("closes an open sheet before it leads to the panel", async () => {
+  const app = await renderSentQuotation(`/sheet/send/${quotation.id}`);
+
+  await app.openLink();
+  await app.user.press(screen.getByRole("button", { name: "View" }));
+  await app.flushAsyncWork();
+
+  expect(app.getPathname()).toBe(`/quotation/${quotation.id}`);
+  expect(screen.queryByText("Send quotation", { includeHiddenElements: true })).toBeNull();
+});
+
 it.each([0, 5])("does not announce a heartbeat at %i seconds", async (seconds) => {
   const app = await renderSentQuotation("/catalog");
   const visit = await app.openLink();

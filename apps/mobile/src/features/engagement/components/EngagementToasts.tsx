@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, usePathname } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import type { ActivityEntry } from "@/api/engagement";
 import { showToast, type Toast, useToastStore } from "@/components/overlay/toasts";
@@ -9,13 +9,14 @@ import {
   isNewActivity,
 } from "@/features/engagement/lib/activity";
 import { useServerEvent } from "@/features/sync/hooks/useServerEvent";
+import { navigateFromSheet } from "@/lib/navigation";
 import { useDevice } from "@/services";
 
-function createToast(entry: ActivityEntry): Toast {
+function createToast(entry: ActivityEntry, onView: () => void): Toast {
   return {
     message: getActivityTitle(entry),
     tone: entry.kind === "accepted" ? "success" : "info",
-    actions: [{ label: "View", onPress: () => router.navigate(getActivityHref(entry)) }],
+    actions: [{ label: "View", onPress: onView }],
   };
 }
 
@@ -26,12 +27,27 @@ export function EngagementToasts() {
   const [pendingToast, setPendingToast] = useState<Toast | null>(null);
   const shownToast = useRef<Toast | null>(null);
   const announcedIds = useRef(new Set<string>());
+  const pathname = usePathname();
+  // A toast outlives the route on which it appeared.
+  const isSheetOpen = useRef(false);
   useLiveUpdates();
+
+  useEffect(() => {
+    isSheetOpen.current = pathname.startsWith("/sheet/");
+  }, [pathname]);
+
+  function viewEntry(entry: ActivityEntry): void {
+    if (isSheetOpen.current) {
+      navigateFromSheet(getActivityHref(entry));
+    } else {
+      router.navigate(getActivityHref(entry));
+    }
+  }
 
   useServerEvent<ActivityEntry>("engagement", (entry) => {
     if (isNewActivity(entry) && !announcedIds.current.has(entry.id)) {
       announcedIds.current.add(entry.id);
-      setPendingToast(createToast(entry));
+      setPendingToast(createToast(entry, () => viewEntry(entry)));
     }
   });
 
