@@ -17,7 +17,8 @@ export function SwitchRow({ title, description, value, onChange }: SwitchRowProp
       description={description}
       trailing={
         <Switch
-          aria-label={title}
+          // React Native's Switch ignores aria-label.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: palette.gray[7], true: palette.accent[9] }}

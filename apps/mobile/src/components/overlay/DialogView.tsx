@@ -20,6 +20,9 @@ export function DialogView({ dialog }: { dialog: Dialog }) {
       role="alertdialog"
       aria-label={title}
       aria-modal
+      // React Native's View does not pass aria-modal on to VoiceOver.
+      accessibilityViewIsModal
+      onAccessibilityEscape={() => closeDialog(false)}
       className="absolute inset-0 items-center justify-center bg-black/60 p-6"
     >
       <View className="w-full max-w-sm rounded-[28px] bg-background p-5" style={FLOATING_SHADOW}>

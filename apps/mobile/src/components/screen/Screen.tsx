@@ -1,9 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { type ReactNode, useContext } from "react";
+import { type ReactNode, useContext, useState } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { BottomInsetContext, ScreenNoticeContext } from "@/components/screen/contexts";
+import {
+  BottomInsetContext,
+  FooterHeightContext,
+  ScreenNoticeContext,
+} from "@/components/screen/contexts";
 import { FLOATING_ACTION_HEIGHT, FloatingAction } from "@/components/screen/FloatingAction";
 import { ScreenHeader, type ScreenHeaderProps } from "@/components/screen/ScreenHeader";
 import { useTabBarInset } from "@/components/TabBar";
@@ -26,6 +30,7 @@ export function Screen({ controls, footer, floatingAction, children, ...header }
   const tabBarInset = useTabBarInset();
   const notice = useContext(ScreenNoticeContext);
   const { background } = usePalette();
+  const [footerHeight, setFooterHeight] = useState(0);
   const stackInset = footer ? 0 : insets.bottom;
   const bottomInset = header.isTab ? tabBarInset : stackInset;
   return (
@@ -37,7 +42,7 @@ export function Screen({ controls, footer, floatingAction, children, ...header }
       </View>
       <View className="flex-1">
         <BottomInsetContext value={bottomInset + (floatingAction ? FLOATING_ACTION_HEIGHT : 0)}>
-          {children}
+          <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
         </BottomInsetContext>
         <LinearGradient
           colors={[background, applyOpacity(background, 0)]}
@@ -59,6 +64,9 @@ export function Screen({ controls, footer, floatingAction, children, ...header }
           <View
             className="gap-2 border-gray-5 border-t bg-card px-4 pt-3"
             style={{ paddingBottom: insets.bottom + 12 }}
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height - insets.bottom)
+            }
           >
             {footer}
           </View>

@@ -1,9 +1,9 @@
 import { type ComponentProps, useContext } from "react";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { BottomInsetContext } from "@/components/screen/contexts";
+import { BottomInsetContext, FooterHeightContext } from "@/components/screen/contexts";
 
-/** Keeps a focused field and its error above a footer that has risen with the keyboard. */
-const KEYBOARD_BOTTOM_OFFSET = 120;
+/** The space kept below the caret, for the field's padding and its error or suggestions. */
+const CARET_BOTTOM_MARGIN = 64;
 
 /** The `contentContainerStyle` of a list that is rendered inside a Screen. */
 export function useContentPadding() {
@@ -13,9 +13,10 @@ export function useContentPadding() {
 
 export function ScreenScrollView(props: ComponentProps<typeof KeyboardAwareScrollView>) {
   const padding = useContentPadding();
+  const footerHeight = useContext(FooterHeightContext);
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_BOTTOM_OFFSET}
+      bottomOffset={footerHeight + CARET_BOTTOM_MARGIN}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ ...padding, flexGrow: 1, gap: 20 }}

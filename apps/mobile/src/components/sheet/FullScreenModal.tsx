@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useContext } from "react";
 import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -14,6 +15,8 @@ interface FullScreenModalProps {
 /** A transparent native modal, which needs its own gesture root and colour variables. */
 export function FullScreenModal({ onRequestClose, children }: FullScreenModalProps) {
   const scheme = useContext(ColorSchemeContext);
+  // A modal would otherwise stay above a screen that a toast or a link pushes.
+  const isFocused = useIsFocused();
 
   function handleRequestClose(): void {
     const wasDialogOpen = closeDialog(false);
@@ -24,6 +27,7 @@ export function FullScreenModal({ onRequestClose, children }: FullScreenModalPro
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { RowGroup } from "@/components/Card";
 import type { IconSource } from "@/components/Icon";
 import { showErrorToast } from "@/components/overlay/toasts";
@@ -20,14 +21,28 @@ interface MenuSheetProps {
   title: string;
   subtitle?: string;
   actions: readonly MenuAction[];
+  /** Must unmount the sheet. */
   onClose: () => void;
 }
 
 /** A list of actions. Choosing one closes the sheet, then runs it. */
 export function MenuSheet({ actions, ...sheetProps }: MenuSheetProps) {
+  const selectedAction = useRef<PressAction | null>(null);
+
+  // The delay starts on unmount, so that a slow render does not use it up.
+  useEffect(
+    () => () => {
+      const action = selectedAction.current;
+      if (action) {
+        setTimeout(() => Promise.resolve().then(action).catch(showErrorToast), ACTION_DELAY_MS);
+      }
+    },
+    [],
+  );
+
   function selectAction(action: MenuAction): void {
+    selectedAction.current = action.onPress;
     sheetProps.onClose();
-    setTimeout(() => Promise.resolve().then(action.onPress).catch(showErrorToast), ACTION_DELAY_MS);
   }
 
   return (

@@ -1,12 +1,13 @@
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactNode } from "react";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/IconButton";
 import { OverlayHost } from "@/components/overlay/OverlayHost";
+import { SheetScrollView } from "@/components/sheet/SheetScrollView";
 import { useSheetMotion } from "@/components/sheet/useSheetMotion";
 import { Text } from "@/components/Text";
 import { navigateBack } from "@/lib/navigation";
@@ -78,7 +79,13 @@ export function Sheet({
   );
 
   return (
-    <View className="flex-1" aria-modal role="dialog" aria-label={title}>
+    <View
+      className="flex-1"
+      role="dialog"
+      aria-label={title}
+      aria-modal
+      onAccessibilityEscape={close}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           role="button"
@@ -99,13 +106,7 @@ export function Sheet({
           >
             {dragArea}
             {layout === "content" ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                className="shrink grow-0"
-                contentContainerClassName="gap-4 p-4"
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView className="shrink grow-0">{children}</SheetScrollView>
             ) : (
               <View className="flex-1">{children}</View>
             )}

@@ -2,12 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { UserSwitchIcon } from "phosphor-react-native/src/icons/UserSwitch";
 import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { ScrollView } from "react-native";
 import type { Customer } from "@/api/types";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { confirmDiscard } from "@/components/sheet/confirmDiscard";
 import { ModalSheet } from "@/components/sheet/ModalSheet";
+import { SheetScrollView } from "@/components/sheet/SheetScrollView";
 import { usePressAction } from "@/components/usePressAction";
 import type { PickedContact } from "@/device/types";
 import { formatQuantity } from "@/lib/text";
@@ -77,7 +77,7 @@ export function CustomerSheet({
       confirmClose={isDirty ? confirmDiscard : undefined}
       footer={<Button label="Save customer" isBusy={isPending} onPress={() => void submit()} />}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-4">
+      <SheetScrollView>
         {customer ? (
           <Button
             label="Choose a different customer"
@@ -96,7 +96,7 @@ export function CustomerSheet({
         )}
         <CustomerFormFields key={customer?.id} form={form} contact={contact} onSubmit={submit} />
         {!customer && <EarlierCustomers name={name} phone={phone} onSelect={selectCustomer} />}
-      </ScrollView>
+      </SheetScrollView>
     </ModalSheet>
   );
 }
