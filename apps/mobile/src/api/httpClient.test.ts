@@ -4,8 +4,8 @@ import { createTokenSession } from "./session";
 
 const PHOTO = { uri: "file:///photo.jpg", name: "photo.jpg", mimeType: "image/jpeg" };
 
-/** Starts an upload whose request ends only when it is aborted. */
-async function startUpload(options = {}) {
+/** Starts a request that ends only when it is aborted. */
+async function startRequest(send) {
   const transport = jest.fn(
     ({ signal }) =>
       new Promise((_resolve, reject) => {
@@ -16,9 +16,13 @@ async function startUpload(options = {}) {
   session.setTokens({ token: "token", refreshToken: "refresh" });
   const http = createHttpClient(transport, session, { createUploadPart: async () => new Blob([]) });
   const onError = jest.fn();
-  http.upload("/media", { file: PHOTO }, options).catch(onError);
+  send(http).catch(onError);
   await jest.advanceTimersByTimeAsync(0);
   return { request: transport.mock.calls[0][0], onError };
+}
+
+function startUpload(options = {}) {
+  return startRequest((http) => http.upload("/media", { file: PHOTO }, options));
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -35,6 +39,19 @@ it("lets an upload run past 15 seconds while it makes progress", async () => {
 
   expect(onError).not.toHaveBeenCalled();
   expect(onProgress.mock.calls).toEqual([[0.25], [0.5], [0.75]]);
+});
+
+it("times a PUT out only after 15 seconds without progress", async () => {
+  const { request, onError } = await startRequest((http) => http.put("/docs/quotations/1", {}));
+  await jest.advanceTimersByTimeAsync(14_000);
+  request.onUploadProgress?.({ progress: 0.5 });
+
+  await jest.advanceTimersByTimeAsync(14_000);
+  expect(request.timeout).toBe(0);
+  expect(onError).not.toHaveBeenCalled();
+
+  await jest.advanceTimersByTimeAsync(1_000);
+  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: "timeout" }));
 });
 
 it("times an upload out after 15 seconds without progress", async () => {

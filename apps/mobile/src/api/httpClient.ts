@@ -25,7 +25,8 @@ type UploadFields = Record<string, LocalFile | readonly LocalFile[] | string | n
 export interface HttpClient {
   get<Reply>(path: string, options?: RequestOptions): Promise<Reply>;
   post<Reply>(path: string, body?: unknown, options?: RequestOptions): Promise<Reply>;
-  put<Reply>(path: string, body?: unknown, options?: RequestOptions): Promise<Reply>;
+  /** Progress restarts the timeout, because a large quotation is slow to send on a weak signal. */
+  put<Reply>(path: string, body?: unknown, options?: UploadOptions): Promise<Reply>;
   patch<Reply>(path: string, body?: unknown, options?: RequestOptions): Promise<Reply>;
   delete<Reply>(path: string, options?: RequestOptions): Promise<Reply>;
   /** Posts a multipart form. Progress restarts the timeout. */
@@ -98,7 +99,10 @@ export function createHttpClient(
   return {
     get: (url, options) => sendRequest({ method: "GET", url, ...options }),
     post: (url, data, options) => sendRequest({ method: "POST", url, data, ...options }),
-    put: (url, data, options) => sendRequest({ method: "PUT", url, data, ...options }),
+    put: (url, data, options = {}) =>
+      session.authorize((token) =>
+        sendUpload(transport, addToken({ method: "PUT", url, data }, token), options),
+      ),
     patch: (url, data, options) => sendRequest({ method: "PATCH", url, data, ...options }),
     delete: (url, options) => sendRequest({ method: "DELETE", url, ...options }),
     upload: (url, fields, options = {}) =>

@@ -1,6 +1,14 @@
 import { createFakeBackend } from "@dev/fake-api/backend";
-import { buildProduct, buildQuotation, buildQuoteItem } from "@dev/fake-api/builders";
+import {
+  buildProduct,
+  buildQuotation,
+  buildQuoteItem,
+  MEMBER,
+  TEST_PASSWORD,
+} from "@dev/fake-api/builders";
+import { createFakeApi } from "@dev/fake-api/createFakeApi";
 import { startSyncedApp } from "@dev/headless/fakeApps";
+import { HeadlessApp } from "@dev/headless/headlessApp";
 import { MediaLibrary } from "./mediaLibrary";
 import { startMediaSync } from "./startMediaSync";
 
@@ -104,6 +112,27 @@ describe("startMediaSync", () => {
       "render.medium.jpg",
     ]);
     expect(library.progress.getState()).toMatchObject({ downloadedCount: 3, totalCount: 3 });
+  });
+
+  it("starts no download until the first sync has ended", async () => {
+    const backend = createFakeBackend({ products: [product, buildProduct()] });
+    backend.syncPageSize = 1;
+    const app = new HeadlessApp(createFakeApi(backend));
+    await app.signIn(MEMBER.email, TEST_PASSWORD);
+    const { getChanges } = app.api.sync;
+    app.api.sync.getChanges = async (cursor) => {
+      if (cursor) await new Promise((resolve) => setTimeout(resolve, 5000));
+      return getChanges(cursor);
+    };
+    const files = createFiles();
+    startMediaSync(await MediaLibrary.open(API, files), app.workspace, app.api.session);
+
+    void app.workspace.syncNow();
+    await jest.advanceTimersByTimeAsync(4000);
+    expect(files.listNames()).toEqual([]);
+
+    await jest.advanceTimersByTimeAsync(20_000);
+    expect(files.listNames()).toContain("render.thumbnail.jpg");
   });
 
   it("resumes with the missing images only", async () => {

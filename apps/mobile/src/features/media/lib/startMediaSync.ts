@@ -3,7 +3,7 @@ import type { Workspace } from "@/features/sync/lib/workspace";
 import type { MediaLibrary } from "./mediaLibrary";
 import { createMediaPlan } from "./mediaPlan";
 
-/** Keeps planning out of the start-up path, and limits how often a first sync repeats it. */
+/** Keeps planning out of the start-up path, and limits how often edits repeat it. */
 const UPDATE_DELAY_MS = 1_000;
 const RETRY_DELAY_MS = 60_000;
 
@@ -19,11 +19,14 @@ export function startMediaSync(
 
   async function updateLibrary(): Promise<void> {
     timer = undefined;
+    const { firstSync, isSyncing } = workspace.getSyncStatus();
+    // A plan per page would take quadratic time, and its downloads would delay the next page.
+    if (firstSync && isSyncing) return;
     const company = workspace.getCompany();
     const products = workspace.getDocuments("products");
     const quotations = workspace.getDocuments("quotations");
     const isOnline = workspace.isOnline();
-    const isCatalogComplete = workspace.getSyncStatus().firstSync === null;
+    const isCatalogComplete = firstSync === null;
     // Most edits of a quotation change no image, and must not cost a pass over the catalog.
     const itemUrls = new Set(
       quotations.flatMap(({ items }) => items.map((item) => item.imageUrls[0])),

@@ -79,6 +79,20 @@ describe("two devices that edit one quotation", () => {
     expect(getQuantity(first, id)).toBe(3);
   });
 
+  it("keeps the clock's offset when the app is suspended during a sync", async () => {
+    const { api, workspace } = await startSyncedApp();
+    const { getChanges } = api.sync;
+    api.sync.getChanges = async (cursor) => {
+      const page = await getChanges(cursor);
+      jest.advanceTimersByTime(DAY_MS);
+      return page;
+    };
+
+    await workspace.syncNow();
+
+    expect(workspace.getNow()).toEqual(new Date());
+  });
+
   it("keeps the link and the viewed state under a stale draft's edit", async () => {
     const { backend, id, first } = await startTwoApps();
     const draft = backend.getDocument("quotations", id);

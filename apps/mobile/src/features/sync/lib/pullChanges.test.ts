@@ -117,6 +117,24 @@ describe("after the server is restored from a backup", () => {
     expect(backend.getDocument("quotations", id).state).toBe("sent");
   });
 
+  it("keeps a shared quotation sent when its queued edit reaches the backup first", async () => {
+    const { backend, id } = createBackendWithQuotation();
+    const app = await startSyncedApp(backend);
+    const restoreBackup = backend.createBackup();
+    await app.api.sharing.shareQuotation(id);
+    await app.workspace.syncNow();
+    await setQuantity(app, id, 6);
+
+    restoreBackup();
+    await app.workspace.syncNow();
+
+    expect(backend.getDocument("quotations", id)).toMatchObject({
+      items: [{ qty: 6 }],
+      state: "sent",
+    });
+    expect(app.workspace.getSyncStatus()).toMatchObject({ pendingCount: 0, issues: [] });
+  });
+
   it("sends a queued quotation whose customer the backup lacks", async () => {
     const { api, workspace } = await startSyncedApp();
     const restoreBackup = api.backend.createBackup();

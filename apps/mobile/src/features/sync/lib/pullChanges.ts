@@ -1,14 +1,9 @@
 import { replaceEqualDeep } from "@tanstack/query-core";
 import type { SyncPage } from "@/api/sync";
-import {
-  getDocumentKey,
-  hasNewerState,
-  isQuotation,
-  parseTime,
-  WRITABLE_TYPES,
-  type WritableDocument,
-} from "./documents";
+import { TIMEOUT_MS } from "@/api/transport";
+import { getDocumentKey, parseTime, WRITABLE_TYPES } from "./documents";
 import { SINGLE_KEY } from "./localStore";
+import { hasLostChanges, requeueDocument } from "./lostChanges";
 import type { SyncContext } from "./pushWrites";
 import type { ServerCopy } from "./records";
 import { getWriteKey } from "./writeQueue";
@@ -21,17 +16,6 @@ interface Resync {
   cursor: string | null;
   unseenProductIds: Set<string>;
   unseenCopies: Map<string, ServerCopy>;
-}
-
-/** Returns true if `held` has changes that a server restored from a backup no longer has. */
-function hasLostChanges(held: WritableDocument, pulled: WritableDocument): boolean {
-  const ageDifference = parseTime(held.updatedAt) - parseTime(pulled.updatedAt);
-  return (
-    ageDifference > 0 ||
-    (ageDifference < 0 && held.version > pulled.version) ||
-    hasNewerState(held, pulled) ||
-    (isQuotation(held) && isQuotation(pulled) && held.state !== "draft" && pulled.state === "draft")
-  );
 }
 
 export class Puller {
@@ -48,8 +32,14 @@ export class Puller {
     const storedCursor = hasUnreadableCache ? null : store.getSyncState().cursor;
     const cursor = this.resync ? this.resync.cursor : storedCursor;
 
+    const requestedAt = clock.getDeviceTime();
     const page = await api.getChanges(cursor);
-    const clockOffsetMs = parseTime(page.serverTime) - clock.getDeviceTime();
+    const receivedAt = clock.getDeviceTime();
+    // A reply that outlasted the timeout waited while the app was suspended: `serverTime` is stale.
+    const clockOffsetMs =
+      receivedAt - requestedAt > TIMEOUT_MS
+        ? store.getSyncState().clockOffsetMs
+        : parseTime(page.serverTime) - receivedAt;
 
     await store.applyChange(async (changedKeys) => {
       const hasCache = cachedTables.some((table) => table.records.size > 0) || hasUnreadableCache;
@@ -103,7 +93,7 @@ export class Puller {
         if (held && replaceEqualDeep(held.document, document) === held.document) continue;
         changedKeys.add(key);
         if (this.resync && held && hasLostChanges(held.document, document)) {
-          await this.queueAgain(key, held);
+          await requeueDocument(store, key, held);
         }
         const ownVersions = this.resync ? undefined : held?.ownVersions;
         changedCopies.push([key, { type, document, ownVersions }]);
@@ -132,7 +122,7 @@ export class Puller {
       // A different record means that a write was confirmed during the resync.
       if (serverCopies.records.get(key) !== copy) continue;
       changedKeys.add(key);
-      await this.queueAgain(key, copy);
+      await requeueDocument(store, key, copy);
       await serverCopies.removeRecords([key]);
     }
     await store.products.applyChanges(
@@ -142,21 +132,5 @@ export class Puller {
         .map((product) => ({ ...product, deleted: true })),
     );
     this.resync = null;
-  }
-
-  private queueAgain(key: string, copy: ServerCopy): Promise<void> {
-    const { store } = this.context;
-    const visible = store.getVisibleDocument(key) ?? copy.document;
-    // Sharing leaves `stateChangedAt` null, and the server applies no state without it.
-    const document =
-      isQuotation(visible) && visible.state !== "draft"
-        ? { ...visible, stateChangedAt: visible.stateChangedAt ?? visible.sentAt }
-        : visible;
-    return store.queue.addWrite({
-      type: copy.type,
-      document,
-      hasContentEdit: true,
-      hasStateEdit: true,
-    });
   }
 }

@@ -10,6 +10,7 @@ import {
   type WritableDocument,
 } from "./documents";
 import type { LocalStore } from "./localStore";
+import { hasRevertedToDraft, requeueDocument } from "./lostChanges";
 import type { ServerCopy } from "./records";
 import { getWriteKey, type QueuedWrite } from "./writeQueue";
 
@@ -31,16 +32,19 @@ function isRejection(error: unknown): error is ApiError {
   return error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
 }
 
-/** Returns the key of the customer that `write` refers to, if that customer has queued writes. */
-export function getQueuedCustomerKey(store: LocalStore, write: QueuedWrite): string | undefined {
-  if (!isQuotation(write.document) || !write.document.customerId) return undefined;
-  const key = getDocumentKey("customers", write.document.customerId);
+/** Returns the key of the customer that `document` refers to, if that customer has queued writes. */
+export function getQueuedCustomerKey(
+  store: LocalStore,
+  document: WritableDocument | undefined,
+): string | undefined {
+  if (!document || !isQuotation(document) || !document.customerId) return undefined;
+  const key = getDocumentKey("customers", document.customerId);
   return store.queue.getWrites(key).length > 0 ? key : undefined;
 }
 
 /** Returns true if `write` refers to a customer that the server does not have yet. */
 export function isWaitingForCustomer(store: LocalStore, write: QueuedWrite): boolean {
-  const customerKey = getQueuedCustomerKey(store, write);
+  const customerKey = getQueuedCustomerKey(store, write.document);
   return customerKey !== undefined && !store.tables.serverCopies.records.has(customerKey);
 }
 
@@ -85,8 +89,12 @@ function confirmWrite(
         at: new Date(clock.getTime()).toISOString(),
       });
     }
-    const previousVersions = serverCopies.records.get(key)?.ownVersions;
-    const ownVersions = getOwnVersions(attempt, document, conflict, previousVersions);
+    const held = serverCopies.records.get(key);
+    // Writes are pushed before the pull that reports a restore, so their replies can show it first.
+    if (held && hasRevertedToDraft(held.document, document)) {
+      await requeueDocument(store, key, held);
+    }
+    const ownVersions = getOwnVersions(attempt, document, conflict, held?.ownVersions);
     await serverCopies.setRecord(key, { type, document, ownVersions });
     // Last, so that a restart before this point repeats the write instead of losing its reply.
     await store.queue.removeWrites([attempt.write]);

@@ -152,6 +152,17 @@ describe("flushDocument", () => {
     expect(api.backend.getDocument("quotations", quotation.id).customerId).toBe(customer.id);
   });
 
+  it("sends an edit of the customer when the quotation itself has none", async () => {
+    const { backend, id } = createBackendWithQuotation();
+    const { workspace } = await startSyncedApp(backend);
+    const [customer] = workspace.getDocuments("customers");
+    await workspace.saveDocument("customers", { ...customer, name: "Corrected name" });
+
+    await workspace.flushDocument("quotations", id);
+
+    expect(backend.getDocument("customers", customer.id).name).toBe("Corrected name");
+  });
+
   it("rejects with a connection error when offline", async () => {
     const { backend, id } = createBackendWithQuotation();
     const app = await startSyncedApp(backend);

@@ -72,9 +72,12 @@ export class SyncEngine {
     const { store } = this.context;
     // Waits for edits that are still being written to disk.
     await store.applyChange(async () => undefined);
-    for (let write = store.queue.getNextWrite(key); write; write = store.queue.getNextWrite(key)) {
-      const customerKey = getQueuedCustomerKey(store, write);
+    for (;;) {
+      const write = store.queue.getNextWrite(key);
+      const document = write?.document ?? store.getVisibleDocument(key);
+      const customerKey = getQueuedCustomerKey(store, document);
       if (customerKey) await this.flushDocument(customerKey);
+      if (!write) break;
       await this.runRequest(() => pushNextWrite(this.context, key));
     }
     const rejection = store.queue.getWrites(key).at(-1)?.rejection;
@@ -82,12 +85,16 @@ export class SyncEngine {
   }
 
   private async runRequestedSyncs(): Promise<void> {
+    const { queue } = this.context.store;
     while (this.isSyncRequested && !this.isStopped && this.state.getState().isConnected) {
       this.isSyncRequested = false;
       this.state.setState({ isSyncing: true });
+      const { additionCount } = queue;
       const errors = await this.pushWrites();
       // One page per round, so that edits are sent during a long first sync.
       await this.pullPage().catch((error) => errors.push(error));
+      // After a restore, a push or a pull queues the changes that the server lacks.
+      if (errors.length === 0 && queue.additionCount !== additionCount) this.isSyncRequested = true;
       this.state.setState(({ failureCount }) => ({
         errorMessage: errors.length > 0 ? getErrorMessage(errors[0]) : null,
         failureCount: errors.length > 0 ? failureCount + 1 : 0,
@@ -98,15 +105,12 @@ export class SyncEngine {
   }
 
   private async pullPage(): Promise<void> {
-    const { queue } = this.context.store;
-    const additionCount = queue.additionCount;
     const page = await this.runRequest(() => this.puller.pullPage());
     this.state.setState(({ receivedCount }) => ({
       receivedCount: receivedCount + page.products.length + page.quotations.length,
     }));
     this.onUser?.(page.user);
-    // A resync queues the documents that the server lacks.
-    if (page.hasMore || queue.additionCount !== additionCount) this.isSyncRequested = true;
+    if (page.hasMore) this.isSyncRequested = true;
   }
 
   /** Sends each document's writes, and returns the errors of those that stay queued. */
