@@ -2,6 +2,7 @@ from typing import TypeVar
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from candela.auth.guards import get_current_user, require_admin, require_member
 from candela.basket.schemas import BasketInput, SavedBasket
@@ -33,8 +34,8 @@ def _save_document(writer: DocumentWriter[Row, Input], reply_schema: type[Saved]
 @require_member
 @blueprint.input(SyncQuery, location="query", arg_name="query")
 @blueprint.output(SyncPage)
-def get_changes(query: SyncQuery) -> SyncPage:
-    return read_page(get_current_user(), query.since)
+def get_changes(query: SyncQuery) -> Response:
+    return Response(read_page(get_current_user(), query.since), mimetype="application/json")
 
 
 @blueprint.put("/docs/products/<uuid:document_id>")
