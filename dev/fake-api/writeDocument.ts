@@ -111,7 +111,7 @@ function completeQuotation(
   const stateFields = resolveState(sent, base);
 
   if (conflict) keepVersion(backend, conflict === "won" ? base : sent, "conflict");
-  else if (base.shareToken && winner.version !== base.version) {
+  else if (stored && stored.state !== "draft" && winner.version !== base.version) {
     keepVersion(backend, base, "sharedEdit");
   }
 

@@ -49,6 +49,22 @@ describeContract("sharing", () => {
     ]);
   });
 
+  test("keeps the replaced content after the link was revoked", async ({ member }) => {
+    const quotation = await putQuotation(member, { terms: "Shared" });
+    const { token } = await member.api.sharing.shareQuotation(quotation.id);
+    await member.api.sharing.revokeLink(token);
+
+    await member.api.sync.putDocument("quotations", {
+      ...quotation,
+      terms: "Changed",
+      updatedAt: getTimestamp(1),
+    });
+
+    expect(await member.api.quotations.listVersions(quotation.id)).toMatchObject([
+      { reason: "sharedEdit", terms: "Shared" },
+    ]);
+  });
+
   test("moves a quotation to viewed on the first open", async ({ serverUrl, member }) => {
     const { id } = await putQuotation(member);
     const { token } = await member.api.sharing.shareQuotation(id);
