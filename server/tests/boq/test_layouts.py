@@ -288,6 +288,20 @@ def test_parent_can_print_the_unit_of_its_sub_items():
     """) == [("Supply of the following downlights > 7W", 36)]
 
 
+def test_parent_is_found_without_serials_rules_or_spacing():
+    assert read_rows("""
+        Qty   Unit   Description
+         23   Nos    Track light with a magnetic
+                     base
+                     Recessed downlights, round, of
+                     the following ratings
+         43   Nos    7W
+    """) == [
+        ("Track light with a magnetic base", 23),
+        ("Recessed downlights, round, of the following ratings > 7W", 43),
+    ]
+
+
 def test_ditto_row_refers_to_the_row_above():
     assert read_rows("""
         No.   Description                Unit   Qty

@@ -9,8 +9,9 @@ from dataclasses import dataclass, field
 from itertools import accumulate, pairwise, product
 from statistics import median
 
-from candela.boq.page import Phrase, Rule
-from candela.boq.table.cells import is_note, is_total, split_serial
+from candela.boq.matching.wording import has_tender_opening
+from candela.boq.page import Phrase, Rule, join_text
+from candela.boq.table.cells import is_introduction, is_note, is_total, split_serial
 
 # Where in its block a quantity or serial stands: 0 is the first line and 1 the last.
 _ALIGNMENTS = (0.0, 0.5, 1.0)
@@ -99,6 +100,13 @@ def _measure_text_break_cost(above: Phrase, below: Phrase, right_margin: float) 
     return cost
 
 
+def _starts_paragraph(lines: list[Block]) -> bool:
+    """Whether `lines` open like an item or a parent: the only sign in a table without serials."""
+    text = join_text([phrase for line in lines for phrase in line.lines])
+    is_parent = not any(line.anchors for line in lines) and is_introduction(text.rstrip(":-"))
+    return text[0].isupper() and (has_tender_opening(text) or is_parent)
+
+
 def _measure_break_costs(lines: list[Block], rules: list[float], text_height: float) -> list[float]:
     """Return the cost of starting a row at each line after the first."""
     bands = [bisect(rules, line.center_y) for line in lines]
@@ -118,6 +126,7 @@ def _measure_break_costs(lines: list[Block], rules: list[float], text_height: fl
         cost = 0.5
         if above.lines and below.lines:
             cost += _measure_text_break_cost(above.lines[0], below.lines[0], right_margin)
+            cost -= 2.5 * _starts_paragraph(lines[index + 1 : index + 3])
             cost -= min(5, 12 * max(0, step - 1.15))
         else:
             cost -= min(3, 3 * max(0, step - 1.15))

@@ -41,6 +41,7 @@ _NOTE = re.compile(
     r"|checked\sby|(?:amount\s)?in\swords|rupees\b|(?:all|the)\srates\s)",
     re.IGNORECASE,
 )
+_INTRODUCTION = re.compile(r"following|\bbelow\b|as\s(?:under|follows)|:\W?$", re.IGNORECASE)
 _INLINE_QUANTITIES = [
     re.compile(pattern, re.IGNORECASE)
     for pattern in (
@@ -106,6 +107,11 @@ def is_total(text: str) -> bool:
 
 def is_note(text: str) -> bool:
     return _NOTE.match(text) is not None
+
+
+def is_introduction(text: str) -> bool:
+    """Whether `text` announces sub-items, as `downlights of the following ratings` does."""
+    return _INTRODUCTION.search(text) is not None
 
 
 def is_serial(text: str) -> bool:

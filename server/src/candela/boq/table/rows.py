@@ -6,11 +6,10 @@ from itertools import pairwise
 
 from candela.boq.matching.wording import has_tender_opening
 from candela.boq.page import Page
-from candela.boq.table.cells import is_note, is_total
+from candela.boq.table.cells import is_introduction, is_note, is_total
 from candela.boq.table.entries import Entry, read_entries
 from candela.boq.table.quantities import Quantity
 
-_INTRODUCTION = re.compile(r"following|\bbelow\b|as\s(?:under|follows)|:\W?$", re.IGNORECASE)
 _ATTRIBUTE = re.compile(
     r"\W*(?:(?:make|model|cat|ref|approved)\b|[\w .]{2,20}:\s*\w)", re.IGNORECASE
 )
@@ -74,7 +73,7 @@ def _is_section_heading(entry: Entry) -> bool:
     letters = [character for character in entry.text if character.isalpha()]
     is_capitalised = sum(map(str.isupper, letters)) > 0.7 * len(letters)
     word_count = len(entry.text.split())
-    if _INTRODUCTION.search(entry.text) and (word_count > 4 or has_tender_opening(entry.text)):
+    if is_introduction(entry.text) and (word_count > 4 or has_tender_opening(entry.text)):
         return False
     return word_count <= _MAX_HEADING_WORD_COUNT * (2 if is_capitalised else 1) and (
         is_capitalised or not re.search(r"\d\d|\dW", entry.text)
@@ -100,7 +99,7 @@ def _is_continuation(entry: Entry, previous: Entry) -> bool:
     if entry.quantity:
         is_after_page_break = entry.page_index != previous.page_index
         return is_after_page_break and (is_mid_sentence or is_new_paragraph)
-    if _INTRODUCTION.search(entry.text) and not is_mid_sentence:
+    if is_introduction(entry.text) and not is_mid_sentence:
         return False
     is_attribute = _ATTRIBUTE.match(entry.text) and not re.fullmatch(r"[^a-z\d]*", entry.text)
     return is_mid_sentence or is_new_paragraph or bool(is_attribute)
@@ -147,7 +146,7 @@ def _has_sub_items(entry: Entry, following: Entry | None) -> bool:
         is_lettered = _get_serial_depth(following.serial) > 4
         return not entry.text.isupper() and (is_fragment or is_lettered)
     is_fragment |= has_tender_opening(entry.text) and word_count <= _MAX_FRAGMENT_WORD_COUNT
-    return bool(entry.serial or following.serial or is_fragment or _INTRODUCTION.search(entry.text))
+    return bool(entry.serial or following.serial or is_fragment or is_introduction(entry.text))
 
 
 def _is_item_without_quantity(entry: Entry, items: list[Entry], is_listed: bool) -> bool:
