@@ -8,7 +8,7 @@ import { Text } from "@/components/Text";
 import { MediaImage } from "@/features/media/components/MediaImage";
 import type { ImageUpload } from "../hooks/useImageUploads";
 
-const TILE_CLASS_NAME = "h-[88px] w-[88px] overflow-hidden rounded-2xl border active:opacity-70";
+const TILE_CLASS_NAME = "h-[88px] w-[88px] overflow-hidden rounded-2xl border";
 
 interface TileProps {
   /** The accessible name. */
@@ -27,7 +27,7 @@ export function ImageTile({
       role="button"
       aria-label={label}
       onPress={onPress}
-      className={`${TILE_CLASS_NAME} border-gray-5`}
+      className={`${TILE_CLASS_NAME} border-gray-5 active:opacity-70`}
     >
       <MediaImage url={url} size="thumbnail" className="flex-1" />
       {isMain && (
@@ -58,7 +58,7 @@ export function UploadTile({ label, onPress, upload }: TileProps & { upload: Ima
       role="button"
       aria-label={`Failed ${label}`}
       onPress={onPress}
-      className={`${TILE_CLASS_NAME} border-error`}
+      className={`${TILE_CLASS_NAME} border-error active:opacity-70`}
     >
       {photo}
       <View className="flex-1 items-center justify-center gap-1 bg-black/70">
@@ -77,7 +77,7 @@ export function AddImageTile({ label, onPress }: TileProps) {
       role="button"
       aria-label={label}
       onPress={onPress}
-      className={`${TILE_CLASS_NAME} items-center justify-center gap-1 border-gray-7 border-dashed bg-card`}
+      className={`${TILE_CLASS_NAME} items-center justify-center gap-1 border-gray-7 border-dashed bg-card active:opacity-70`}
     >
       <Icon source={PlusIcon} tone="accent" weight="bold" />
       <Text variant="caption" weight="medium" tone="accent">
