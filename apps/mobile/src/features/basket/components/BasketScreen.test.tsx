@@ -1,4 +1,5 @@
 import { buildBasket, buildProduct } from "@dev/fake-api/builders";
+import { pressButton } from "@dev/testing/pressButton";
 import { renderApp } from "@dev/testing/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 
@@ -15,11 +16,6 @@ function renderBasket(products = PRODUCTS) {
 
 function listProductNames() {
   return screen.queryAllByText(/^(Halo|Kupol) /).map((text) => text.props.children);
-}
-
-async function pressButton(app, name) {
-  await app.user.press(screen.getByRole("button", { name }));
-  await app.flushAsyncWork();
 }
 
 it("keeps an offline removal after a restart", async () => {

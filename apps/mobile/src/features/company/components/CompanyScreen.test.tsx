@@ -1,14 +1,10 @@
 import { ADMIN, buildCompany } from "@dev/fake-api/builders";
+import { pressButton } from "@dev/testing/pressButton";
 import { renderApp } from "@dev/testing/renderApp";
 import { screen } from "@testing-library/react-native";
 
 function renderCompany() {
   return renderApp("/admin/company", { signedInAs: ADMIN, company: buildCompany({ gstin: null }) });
-}
-
-async function pressButton(app, name) {
-  await app.user.press(screen.getByRole("button", { name }));
-  await app.flushAsyncWork();
 }
 
 it("saves a GSTIN in its canonical form", async () => {

@@ -1,13 +1,9 @@
 import { buildBasket, buildProduct, MEMBER, TEST_PASSWORD } from "@dev/fake-api/builders";
 import { ageSessions } from "@dev/fake-api/sessions";
+import { pressButton } from "@dev/testing/pressButton";
 import { renderApp } from "@dev/testing/renderApp";
 import { screen } from "@testing-library/react-native";
 import { ApiError } from "@/api/errors";
-
-async function pressButton(app, name) {
-  await app.user.press(screen.getByRole("button", { name }));
-  await app.flushAsyncWork();
-}
 
 async function submitPasswords(app, current, next, repeated = next) {
   await app.user.paste(screen.getByLabelText("Current password"), current);

@@ -1,4 +1,5 @@
 import { ADMIN, buildQuotation, MEMBER, OTHER_MEMBER } from "@dev/fake-api/builders";
+import { pressButton } from "@dev/testing/pressButton";
 import { renderApp } from "@dev/testing/renderApp";
 import { screen } from "@testing-library/react-native";
 
@@ -6,11 +7,6 @@ const DISABLED_MEMBER = { ...OTHER_MEMBER, active: false };
 
 function renderAsAdmin(url, options = {}) {
   return renderApp(url, { signedInAs: ADMIN, users: [ADMIN, MEMBER, DISABLED_MEMBER], ...options });
-}
-
-async function pressButton(app, name) {
-  await app.user.press(await screen.findByRole("button", { name }));
-  await app.flushAsyncWork();
 }
 
 async function submitNewMember(app, email) {
