@@ -41,7 +41,7 @@ export function Button({
   const { className: variantClassName, tone } = VARIANTS[variant];
   const color = useToneColor(tone);
   const showsSpinner = Boolean(isBusy) || isPending;
-  const sizeClassName = size === "small" ? "min-h-11 px-3.5" : "min-h-[52px] px-5";
+  const sizeClassName = size === "small" ? "min-h-11 px-3.5" : "min-h-[52px] px-4";
   return (
     <Pressable
       role="button"

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactNode, useMemo, useState } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import type { Product } from "@/api/types";
 import { EmptyState } from "@/components/EmptyState";
 import { SearchField } from "@/components/SearchField";
@@ -80,7 +80,19 @@ export function ProductPickerSheet({
             match={item}
             isFirst={index === 0}
             isLast={index === matches.length - 1}
-            trailing={renderAccessory?.(item.product)}
+            trailing={
+              renderAccessory && (
+                // Extends the row's touch target; screen readers use the row's own button.
+                <Pressable
+                  accessible={false}
+                  tabIndex={-1}
+                  onPress={() => onSelect(item.product)}
+                  className="justify-center self-stretch px-2 active:opacity-60"
+                >
+                  {renderAccessory(item.product)}
+                </Pressable>
+              )
+            }
             onPress={() => onSelect(item.product)}
           />
         )}

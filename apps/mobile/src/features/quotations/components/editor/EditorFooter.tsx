@@ -17,7 +17,7 @@ import { useEditorCommands } from "../../hooks/useEditorCommands";
 import { calculateTotals } from "../../lib/totals";
 
 /** The width of the PDF and share buttons without the label, and of the label at text scale 1. */
-const BUTTONS_WIDTH = 126;
+const BUTTONS_WIDTH = 122;
 const SHARE_LABEL_WIDTH = 78;
 
 const TOTAL_CAPTION = (

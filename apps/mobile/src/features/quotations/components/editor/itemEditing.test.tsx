@@ -253,3 +253,13 @@ describe("catalog changes", () => {
     expect(screen.queryByRole("button", { name: /Spec sheet/ })).toBeNull();
   });
 });
+
+it("adds one more on a tap on the added badge", async () => {
+  const app = await renderEditor();
+  await app.press("Add item");
+
+  await app.user.press(screen.getByText("2 added"));
+  await app.flushAsyncWork();
+
+  expect(screen.getByText("3 added")).toBeOnTheScreen();
+});
