@@ -5,8 +5,8 @@ from alembic import op
 
 from candela.jobs.columns import create_job_columns
 
-revision = "search"
-down_revision = "0001"
+revision = "0005"
+down_revision = "0004"
 
 
 def upgrade() -> None:

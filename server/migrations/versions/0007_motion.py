@@ -5,8 +5,8 @@ from alembic import op
 
 from candela.jobs.columns import create_job_columns
 
-revision = "motion"
-down_revision = "0001"
+revision = "0007"
+down_revision = "0006"
 
 
 def upgrade() -> None:

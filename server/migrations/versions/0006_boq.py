@@ -5,8 +5,8 @@ from alembic import op
 
 from candela.jobs.columns import create_job_columns
 
-revision = "boq"
-down_revision = "0001"
+revision = "0006"
+down_revision = "0005"
 
 
 def upgrade() -> None:
