@@ -44,7 +44,8 @@ def init_database(app: Flask, database_url: str) -> None:
         pool_pre_ping=True,
         # Parameters hold password hashes and share tokens, and exceptions are logged.
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+        # No query runs long enough to repay JIT compilation, which missing statistics can trigger.
+        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
     )
     app.teardown_appcontext(_close_session)
 

@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, func, select
+from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -103,7 +103,6 @@ class Quotation(DocumentMixin, Base):
 
 
 IS_OPEN = Quotation.state.in_(["draft", "sent", "viewed"]) & ~Quotation.deleted
-ITEM_COUNT = select(func.count()).where(QuoteItem.quotation_id == Quotation.id).scalar_subquery()
 
 
 class QuotationVersion(Base):
