@@ -1,6 +1,7 @@
 import { Asset } from "expo-asset";
 import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
+import { readDirectoryAsync } from "expo-file-system/legacy";
 import type { FileLocation, Files } from "@/device/types";
 
 function getRoot(location: FileLocation): Directory {
@@ -24,8 +25,8 @@ export const files: Files = {
 
   async listFileNames(location, path) {
     const directory = new Directory(getRoot(location), path);
-    const entries = directory.exists ? directory.list() : [];
-    return entries.filter((entry) => entry instanceof File).map((file) => file.name);
+    // Directory.list blocks JavaScript while it creates a native object for each of many images.
+    return directory.exists ? readDirectoryAsync(directory.uri) : [];
   },
 
   async downloadFile(url, location, path) {

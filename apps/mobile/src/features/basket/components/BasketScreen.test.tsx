@@ -1,7 +1,8 @@
-import { buildBasket, buildProduct } from "@dev/fake-api/builders";
+import { buildBasket, buildProduct, MEMBER, TEST_PASSWORD } from "@dev/fake-api/builders";
 import { pressButton } from "@dev/testing/pressButton";
 import { renderApp } from "@dev/testing/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { createNetworkError } from "@/api/errors";
 
 const IMAGE_URL = "/media/aaaaaaaaaaaaaaaaaaaaaa/large.jpg";
 const PRODUCTS = [
@@ -69,4 +70,23 @@ it("exports a PDF with its pictures while offline", async () => {
     expect.stringContaining('src="data:image/jpeg;base64,'),
     "Look-book - Test Lighting.pdf",
   );
+});
+
+it("keeps a product that the first sync has not delivered yet", async () => {
+  const baskets = [buildBasket({ productIds: PRODUCTS.map(({ id }) => id) })];
+  const app = await renderApp("/", { products: PRODUCTS, baskets, signedInAs: null });
+  const { getChanges } = app.api.sync;
+  jest.spyOn(app.api.sync, "getChanges").mockImplementation(async (cursor) => {
+    if (cursor) {
+      throw createNetworkError();
+    }
+    return { ...(await getChanges(cursor)), products: PRODUCTS.slice(0, 1), hasMore: true };
+  });
+  await app.user.paste(screen.getByLabelText("Email"), MEMBER.email);
+  await app.user.paste(screen.getByLabelText("Password"), TEST_PASSWORD);
+  await pressButton(app, "Sign in");
+  await app.user.press(await screen.findByRole("tab", { name: "Basket, 1" }));
+  await pressButton(app, "Remove Halo Downlight");
+  await app.flushAsyncWork();
+  expect(app.backend.getDocument("baskets", MEMBER.id).productIds).toEqual([PRODUCTS[1].id]);
 });

@@ -14,7 +14,10 @@ export function useBasket() {
 
   function getProductIds(): string[] {
     const productIds = workspace.getDocument("baskets", ownerId)?.productIds ?? [];
-    return productIds.filter((id) => workspace.getDocument("products", id));
+    // During the first sync a missing product may only be late, so its id must be kept.
+    return workspace.getSyncStatus().firstSync
+      ? productIds
+      : productIds.filter((id) => workspace.getDocument("products", id));
   }
 
   async function updateProductIds(update: (productIds: string[]) => string[]): Promise<void> {

@@ -19,7 +19,7 @@ const TITLE = "Earlier version";
 
 const REASON_MESSAGES = {
   conflict: "This quotation was edited on two devices, and the later edit replaced this one.",
-  sharedEdit: "The link showed this version until you updated it.",
+  sharedEdit: "You had sent this version before you updated it.",
 };
 
 function VersionDetails({ version }: { version: QuotationVersion }) {
