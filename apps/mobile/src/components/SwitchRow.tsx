@@ -19,6 +19,8 @@ export function SwitchRow({ title, description, value, onChange }: SwitchRowProp
         <Switch
           // React Native's Switch ignores aria-label.
           accessibilityLabel={title}
+          accessible
+          aria-checked={value}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: palette.gray[7], true: palette.accent[9] }}
