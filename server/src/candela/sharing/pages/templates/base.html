@@ -24,6 +24,8 @@
 <link rel="preload" href="{{ assets }}/fonts/inter-regular.woff2" as="font" crossorigin>
 <link rel="preload" href="{{ assets }}/fonts/inter-semibold.woff2" as="font" crossorigin>
 <link rel="stylesheet" href="{{ assets }}/styles.css">
+{# Painting a half-parsed page would shift the action bar. #}
+<link rel="expect" href="#page-end" blocking="render">
 <link rel="icon" href="{{ assets }}/favicon.svg">
 {% if link_path %}
 <script type="module" src="{{ assets }}/scripts/main.js"></script>
@@ -35,5 +37,6 @@
 <aside class="preview-banner" aria-label="Preview"><svg class="icon" aria-hidden="true"><use href="#eye"/></svg>Preview. Visits from this browser are not counted.</aside>
 {% endif %}
 {% block content %}{% endblock %}
+<div id="page-end" hidden></div>
 </body>
 </html>

@@ -1,6 +1,6 @@
 /*
  * URLs are relative to the concatenated styles.css, at the assets root. The fonts are preloaded.
- * If Inter is late, the similar system font stays, so that the layout does not shift.
+ * If one is late, the system font stays, so that the layout does not shift.
  */
 @font-face {
   font-family: Inter;
@@ -16,6 +16,6 @@
 }
 @font-face {
   font-family: "Instrument Serif";
-  font-display: swap;
+  font-display: optional;
   src: url("fonts/instrument-serif.woff2") format("woff2");
 }
