@@ -105,6 +105,35 @@ def test_second_import_updates_what_the_first_created(send_list):
     ]
 
 
+def test_new_and_changed_rows_are_written_across_batches(send_list, monkeypatch):
+    monkeypatch.setattr(importer, "UPSERT_BATCH_SIZE", 2)
+    stored_id = create_product(model_no="B").id
+
+    send_list("import", "Model,Price\nA,1\nB,2\nC,9999999.99")
+
+    products = get_products()
+    assert {
+        model_no: (product.price, product.version) for model_no, product in products.items()
+    } == {
+        "A": (1, 1),
+        "B": (2, 2),
+        "C": (Decimal("9999999.99"), 1),
+    }
+    assert products["B"].id == stored_id
+
+
+def test_text_with_json_metacharacters_is_stored_unchanged(send_list):
+    text = 'Ø6" \\u0000 {null} 💡'
+    rows = [["Model", "Name", "Price", "Finish"], ["A", text, 1, text]]
+
+    send_list(
+        "import", build_workbook({"List": rows}), fields=["modelNo", "name", "price", "extraSpec"]
+    )
+
+    product = get_products()["A"]
+    assert (product.name, product.extra_specs) == (text, {"Finish": text})
+
+
 def test_model_numbers_keep_leading_zeros_and_gain_no_decimals(send_list):
     send_list("import", build_workbook({"List": [["Model", "Price"], ["00123", 1], [4501, 2]]}))
 

@@ -2,7 +2,9 @@
 
 import re
 from collections import Counter, defaultdict
+from collections.abc import Callable
 from dataclasses import dataclass, field
+from functools import cache
 from typing import Any, NamedTuple
 
 from openpyxl.utils import get_column_letter
@@ -11,7 +13,7 @@ from candela.price_list.fields import FIELD_DEFINITIONS, FieldDefinition
 from candela.price_list.headers import ColumnField, count_known_headings
 from candela.price_list.layout import Table, find_table
 from candela.price_list.reader import TOO_MANY_ROWS_MESSAGE, PriceListError
-from candela.price_list.sheets import MAX_PRODUCT_ROW_COUNT, Row, Sheet, format_cell
+from candela.price_list.sheets import MAX_PRODUCT_ROW_COUNT, Cell, Row, Sheet, format_cell
 from candela.price_list.values import CellError, is_blank
 
 TOTAL_PATTERN = re.compile(r"(grand |sub-? ?)?totals?:?", re.IGNORECASE)
@@ -32,6 +34,8 @@ class MappedColumn(NamedTuple):
     position: int
     heading: str
     definition: FieldDefinition
+    parse_cell: Callable[[Cell], object]
+    """Returns None for a blank cell."""
 
 
 def parse_rows(sheet: Sheet, fields: list[ColumnField | None]) -> list[ParsedRow]:
@@ -67,7 +71,7 @@ def _map_columns(table: Table, fields: list[ColumnField | None]) -> list[MappedC
     if "modelNo" not in fields:
         raise PriceListError("Choose the column that holds the model number.")
     columns = [
-        MappedColumn(index, heading, FIELD_DEFINITIONS[column_field])
+        _create_column(index, heading, FIELD_DEFINITIONS[column_field])
         for index, (heading, column_field) in enumerate(zip(table.headings, fields, strict=True))
         if column_field
     ]
@@ -83,21 +87,32 @@ def _map_columns(table: Table, fields: list[ColumnField | None]) -> list[MappedC
     return columns
 
 
+def _create_column(position: int, heading: str, definition: FieldDefinition) -> MappedColumn:
+    # Most columns repeat a few values. The cache lives for one `parse_rows` call.
+    @cache
+    def parse_cell(cell: Cell) -> object:
+        return None if is_blank(cell) else definition.parse(cell)
+
+    return MappedColumn(position, heading, definition, parse_cell)
+
+
 def _parse_row(row: Row, columns: list[MappedColumn], max_cell_count: int | None) -> ParsedRow:
     parsed = ParsedRow(row.number)
-    for position, heading, definition in columns:
+    for position, heading, definition, parse_cell in columns:
         cell = row.get_cell(position)
         try:
-            if is_blank(cell):
-                if definition.attribute == "model_no":
-                    parsed.errors.append(f"{_get_address(row, position)} has no model number.")
-            elif definition.attribute == "extra_specs":
-                parsed.values.setdefault("extra_specs", {})[heading] = definition.parse(cell)
-            else:
-                parsed.values[definition.attribute] = definition.parse(cell)
+            value = parse_cell(cell)
         except CellError as error:
             text = format_cell(cell)[:MAX_QUOTED_LENGTH]
             parsed.errors.append(f"{_get_address(row, position)}: “{text}” {error}.")
+            continue
+        if value is None:
+            if definition.attribute == "model_no":
+                parsed.errors.append(f"{_get_address(row, position)} has no model number.")
+        elif definition.attribute == "extra_specs":
+            parsed.values.setdefault("extra_specs", {})[heading] = value
+        else:
+            parsed.values[definition.attribute] = value
     if max_cell_count is not None and len(row.cells) > max_cell_count:
         parsed.errors.append(
             f"{_get_address(row, len(row.cells) - 1)} is beyond the last heading. "
