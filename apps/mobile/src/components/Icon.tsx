@@ -1,4 +1,5 @@
 import type { IconWeight, Icon as PhosphorIcon } from "phosphor-react-native";
+import { memo } from "react";
 import { type Tone, useToneColor } from "@/lib/theme";
 
 export type IconSource = PhosphorIcon;
@@ -10,6 +11,11 @@ interface IconProps {
   weight?: IconWeight;
 }
 
-export function Icon({ source: Source, size = 20, tone = "primary", weight }: IconProps) {
+export const Icon = memo(function Icon({
+  source: Source,
+  size = 20,
+  tone = "primary",
+  weight,
+}: IconProps) {
   return <Source size={size} color={useToneColor(tone)} weight={weight} />;
-}
+});

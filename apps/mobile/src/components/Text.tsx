@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 import { FONT_FAMILIES, MAX_FONT_SCALE, type Tone, useToneColor } from "@/lib/theme";
 
@@ -31,7 +32,7 @@ interface TextProps extends NativeTextProps {
   tabular?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = "body",
   weight,
   tone = "primary",
@@ -53,4 +54,4 @@ export function Text({
       ]}
     />
   );
-}
+});

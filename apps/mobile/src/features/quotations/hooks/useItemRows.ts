@@ -9,7 +9,10 @@ export function useItemRows(quotationId: string): ListRow[] {
   return useEditedContent(quotationId, ({ items }) => {
     const previous = cache.current;
     if (previous?.items === items) return previous.rows;
-    const rows = previous && hasSameRows(previous.items, items) ? previous.rows : listRows(items);
+    const rows =
+      previous && hasSameRows(previous.items, items)
+        ? previous.rows
+        : listRows(items, previous?.rows);
     cache.current = { items, rows };
     return rows;
   });

@@ -24,7 +24,18 @@ export interface ItemRow extends RowPosition {
 /** Rows hold no quantities or prices, so an edit of those leaves the list's data unchanged. */
 export type ListRow = RoomRow | ItemRow;
 
-export function listRows(items: readonly QuoteItem[]): ListRow[] {
+/** Compares two rows with the same `key`, which determines all their other fields. */
+function isSameRow(left: ListRow, right: ListRow): boolean {
+  return left.isFirst === right.isFirst && left.isLast === right.isLast;
+}
+
+/** Reuses the unchanged rows of `previousRows`, since FlashList compares rows by identity. */
+export function listRows(
+  items: readonly QuoteItem[],
+  previousRows: readonly ListRow[] = [],
+): ListRow[] {
+  const previousByKey = new Map<string, ListRow>();
+  for (const row of previousRows) previousByKey.set(row.key, row);
   const groups = groupItemsByRoom(items);
   const rows: ListRow[] = [];
   groups.forEach(({ room, heading, items: roomItems }, groupIndex) => {
@@ -38,7 +49,10 @@ export function listRows(items: readonly QuoteItem[]): ListRow[] {
       rows.push({ kind: "item", key: id, itemId: id, isFirst: index === 0, isLast });
     });
   });
-  return rows;
+  return rows.map((row) => {
+    const previous = previousByKey.get(row.key);
+    return previous && isSameRow(previous, row) ? previous : row;
+  });
 }
 
 /** Returns whether `left` and `right` produce the same rows. */

@@ -28,6 +28,10 @@ const ONE_PERCENT = new Big("0.01");
 // Items are immutable, so an edit recalculates only the item that it replaced.
 const lineTotalCache = new WeakMap<PricedItem, number>();
 const lineTaxCache = new WeakMap<PricedItem, { quoteDiscountPct: number; paise: number }>();
+const totalsCache = new WeakMap<
+  readonly PricedItem[],
+  { quoteDiscountPct: number; totals: Totals }
+>();
 
 function applyPercentage(amount: Big, percentage: Big.BigSource): Big {
   return amount.times(percentage).times(ONE_PERCENT);
@@ -73,7 +77,7 @@ export function calculateSubtotal(items: readonly PricedItem[]): number {
   return getSubtotalPaise(items) / PAISE_PER_RUPEE;
 }
 
-export function calculateTotals(items: readonly PricedItem[], quoteDiscountPct: number): Totals {
+function sumItems(items: readonly PricedItem[], quoteDiscountPct: number): Totals {
   const subtotalPaise = getSubtotalPaise(items);
   const discountPaise = roundPaise(applyPercentage(new Big(subtotalPaise), quoteDiscountPct));
 
@@ -94,4 +98,13 @@ export function calculateTotals(items: readonly PricedItem[], quoteDiscountPct: 
       .map(([gstRate, paise]) => ({ gstRate, taxAmount: paise / PAISE_PER_RUPEE }))
       .sort((left, right) => left.gstRate - right.gstRate),
   };
+}
+
+/** Caches the result by the identity of `items`, which must not be mutated afterwards. */
+export function calculateTotals(items: readonly PricedItem[], quoteDiscountPct: number): Totals {
+  const cached = totalsCache.get(items);
+  if (cached?.quoteDiscountPct === quoteDiscountPct) return cached.totals;
+  const totals = sumItems(items, quoteDiscountPct);
+  totalsCache.set(items, { quoteDiscountPct, totals });
+  return totals;
 }
