@@ -140,6 +140,15 @@ def test_model_numbers_keep_leading_zeros_and_gain_no_decimals(send_list):
     assert set(get_products()) == {"00123", "4501"}
 
 
+@pytest.mark.parametrize(
+    ("cell", "expected"), [("9405.0", "9405"), ("94051100.0", "94051100"), ("9405.10", "940510")]
+)
+def test_hsn_code_gains_no_digit_from_a_floating_point_export(send_list, cell, expected):
+    send_list("import", f"Model,Price,HSN\nA,1,{cell}")
+
+    assert get_products()["A"].hsn_code == expected
+
+
 def test_repeated_model_number_invalidates_and_names_both_rows(send_list):
     preview = send_list("preview", "Model,Price\nA1,1\nB1,2\na1,3")
 

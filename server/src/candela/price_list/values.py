@@ -106,7 +106,8 @@ def parse_gst_rate(cell: Cell) -> int:
 
 
 def parse_hsn_code(cell: Cell) -> str:
-    code = parse_code(cell).replace(" ", "").replace(".", "")
+    # An exporter that treats the column as floating point writes 9405 as "9405.0".
+    code = parse_code(cell).removesuffix(".0").replace(" ", "").replace(".", "")
     if not re.fullmatch(r"[0-9]{4,8}", code):
         raise CellError("is not an HSN code of 4 to 8 digits")
     return code
