@@ -22,7 +22,8 @@ def test_converted_model_recognizes_a_table_lamp(weights, read_packshot, tmp_pat
     convert_model(tmp_path / "source.tflite", tmp_path / "scan.onnx")
 
     photo = np.asarray(decode_image(read_packshot("KV-TP48"), 224))
-    logits = Encoder(tmp_path / "scan.onnx").extract_features(photo).logits.mean((0, 1))
+    encoder = Encoder(tmp_path / "scan.onnx")
+    logits = encoder.compute_logits(encoder.extract_features(photo).coarse).mean((0, 1))
     assert logits.argmax() in IMAGENET_TABLE_LAMP_CLASSES
 
 

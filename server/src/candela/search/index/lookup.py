@@ -1,5 +1,6 @@
 """Searches the active generation: embeddings from memory, then cells from PostgreSQL."""
 
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from threading import Lock
 from typing import IO
@@ -99,11 +100,15 @@ def _search_generation(generation_id: UUID, photo: Pixels) -> list[Hit]:
         projections = storage.load_projections(generation_id)
     except NoResultFound:
         return []
-    query = describe_query(storage.get_encoder(), projections, photo)
-    embeddings = _embedding_cache.get_embeddings(generation_id)
+    encoder = storage.get_encoder()
+    # The model runs while this thread, which owns the session, waits for PostgreSQL.
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        query_future = executor.submit(describe_query, encoder, projections, photo)
+        embeddings = _embedding_cache.get_embeddings(generation_id)
+    query = query_future.result()
     shortlist = [embeddings.entry_ids[row] for row in select_shortlist(query, embeddings.matrix)]
     entries = session.scalars(
         select(ScanEntry).where(_has_id_in(shortlist), photos.IS_IN_CATALOG).order_by(ScanEntry.id)
     )
     candidates = [(entry.product_id, storage.read_signature(entry)) for entry in entries]
-    return rank_products(query, candidates, get_settings().scan_min_score)
+    return rank_products(encoder, query, candidates, get_settings().scan_min_score)

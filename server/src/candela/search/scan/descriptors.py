@@ -15,9 +15,9 @@ WINDOW_STEP = 2
 MAX_RESIZE_CHANNELS = 128
 
 
-def generate_windows(features: Features) -> Floats:
+def generate_windows(coarse: Floats) -> Floats:
     """Return sliding boxes of every shape in WINDOW_SHAPES, as fractions of the image."""
-    row_count, column_count = features.coarse.shape[:2]
+    row_count, column_count = coarse.shape[:2]
 
     def slide(length: float, limit: int) -> list[tuple[float, float]]:
         slack = max(limit - length, 0)

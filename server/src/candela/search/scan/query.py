@@ -25,8 +25,8 @@ LAMP_CLASSES = (619, 818, 846)
 class QueryDescription:
     windows: Floats
     cells: Floats
-    lamp_probability: float
-    """The highest probability of LAMP_CLASSES in any window."""
+    coarse_maps: list[Floats]
+    """One per pyramid level, for `measure_lamp_probability`."""
 
 
 def _resize_to_stride(photo: Pixels, long_side: int) -> Pixels:
@@ -37,24 +37,30 @@ def _resize_to_stride(photo: Pixels, long_side: int) -> Pixels:
     return resize_image(photo, width, height)
 
 
-def _measure_lamp_probability(logits: Floats) -> float:
-    exponentials = np.exp(logits - logits.max(axis=1, keepdims=True))
-    return float((exponentials[:, LAMP_CLASSES].sum(axis=1) / exponentials.sum(axis=1)).max())
-
-
 def describe_query(encoder: Encoder, projections: Projections, photo: Pixels) -> QueryDescription:
     def describe_level(long_side: int) -> QueryDescription:
         features = encoder.extract_features(_resize_to_stride(photo, long_side))
-        boxes = generate_windows(features)
+        boxes = generate_windows(features.coarse)
         return QueryDescription(
             windows=projections.window.project_rows(describe_windows(features, boxes)),
             cells=projections.cell.project_cells(features),
-            lamp_probability=_measure_lamp_probability(pool_boxes(features.logits, boxes)),
+            coarse_maps=[features.coarse],
         )
 
     levels = map_in_parallel(describe_level, PYRAMID_SIDES)
     return QueryDescription(
         windows=np.concatenate([level.windows for level in levels]),
         cells=np.concatenate([level.cells for level in levels]),
-        lamp_probability=max(level.lamp_probability for level in levels),
+        coarse_maps=[coarse for level in levels for coarse in level.coarse_maps],
     )
+
+
+def measure_lamp_probability(encoder: Encoder, query: QueryDescription) -> float:
+    """Return the highest probability of LAMP_CLASSES in any window of `query`."""
+
+    def measure_level(coarse: Floats) -> float:
+        logits = pool_boxes(encoder.compute_logits(coarse), generate_windows(coarse))
+        exponentials = np.exp(logits - logits.max(axis=1, keepdims=True))
+        return float((exponentials[:, LAMP_CLASSES].sum(axis=1) / exponentials.sum(axis=1)).max())
+
+    return max(map_in_parallel(measure_level, query.coarse_maps))

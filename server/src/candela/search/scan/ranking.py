@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from functools import partial
 from uuid import UUID
 
 import numpy as np
@@ -10,13 +9,16 @@ from numpy.typing import NDArray
 
 from candela.search.hits import MAX_HIT_COUNT, Hit, select_top_indices
 from candela.search.scan.arrays import Floats
-from candela.search.scan.parallel import map_in_parallel
-from candela.search.scan.query import QueryDescription
-from candela.search.scan.similarity import Signature, measure_margins, score_windows
+from candela.search.scan.encoder import Encoder
+from candela.search.scan.query import QueryDescription, measure_lamp_probability
+from candela.search.scan.similarity import Signature, measure_margins, sample_cells, score_windows
 
 COARSE_DIMENSION = 128
 COARSE_SHORTLIST_SIZE = 1500
 SHORTLIST_SIZE = 100
+SAMPLE_CELL_COUNT = 12
+"""Estimates a margin with a standard error of about 0.01."""
+MIN_CANDIDATE_COUNT = 32
 MIN_LAMP_PROBABILITY = 0.15
 LAMP_SCORE_FACTOR = 0.75
 """Lowers the required score when the model recognizes a lamp in the photo."""
@@ -30,22 +32,52 @@ def select_shortlist(query: QueryDescription, embeddings: Floats) -> NDArray[np.
     """Return the rows with the best windows, after a cheaper pass over the main components."""
     # A projection's columns are in ascending order of variance.
     coarse_query = replace(query, windows=query.windows[:, -COARSE_DIMENSION:])
-    halves = np.array_split(embeddings[:, -COARSE_DIMENSION:], 2)
-    coarse_scores = np.concatenate(map_in_parallel(partial(score_windows, coarse_query), halves))
+    coarse_scores = score_windows(coarse_query, embeddings[:, -COARSE_DIMENSION:])
     rows = select_top_indices(coarse_scores, COARSE_SHORTLIST_SIZE)
     return rows[select_top_indices(score_windows(query, embeddings[rows]), SHORTLIST_SIZE)]
 
 
+def prune_candidates(
+    query: QueryDescription, candidates: Sequence[tuple[UUID, Signature]]
+) -> Sequence[tuple[UUID, Signature]]:
+    """Return the best candidates by a sample of their cells, in their original order.
+
+    It keeps MIN_CANDIDATE_COUNT photos, or as many more as MAX_HIT_COUNT products require.
+    """
+    if len(candidates) <= MIN_CANDIDATE_COUNT:
+        return candidates
+    samples = [sample_cells(signature, SAMPLE_CELL_COUNT) for _, signature in candidates]
+    indices: list[int] = []
+    product_ids: set[UUID] = set()
+    for index in np.argsort(-measure_margins(query, samples), kind="stable"):
+        indices.append(index)
+        product_ids.add(candidates[index][0])
+        if len(indices) >= MIN_CANDIDATE_COUNT and len(product_ids) >= MAX_HIT_COUNT:
+            break
+    return [candidates[index] for index in sorted(indices)]
+
+
+def _is_match(encoder: Encoder, query: QueryDescription, score: float, min_score: float) -> bool:
+    """The classifier runs only for a `score` that its result can decide."""
+    return score >= min_score or (
+        score >= min_score * LAMP_SCORE_FACTOR
+        and measure_lamp_probability(encoder, query) >= MIN_LAMP_PROBABILITY
+    )
+
+
 def rank_products(
-    query: QueryDescription, candidates: Sequence[tuple[UUID, Signature]], min_score: float
+    encoder: Encoder,
+    query: QueryDescription,
+    candidates: Sequence[tuple[UUID, Signature]],
+    min_score: float,
 ) -> list[Hit]:
     """Return each product once, by its best photo, or nothing if none reaches `min_score`."""
     if not candidates:
         return []
+    candidates = prune_candidates(query, candidates)
     margins = measure_margins(query, [signature for _, signature in candidates])
     scores = np.interp(margins, MARGINS, SCORES)
-    shows_lamp = query.lamp_probability >= MIN_LAMP_PROBABILITY
-    if scores.max() < min_score * (LAMP_SCORE_FACTOR if shows_lamp else 1):
+    if not _is_match(encoder, query, scores.max(), min_score):
         return []
     hits: dict[UUID, Hit] = {}
     for index in np.argsort(-margins, kind="stable"):

@@ -67,7 +67,8 @@ def measure_logit_error(source_path: Path, model_path: Path) -> float:
     expected = interpreter.get_tensor(interpreter.get_output_details()[0]["index"]).ravel()
     if expected.min() >= 0:
         expected = np.log(expected)  # The model ends in a softmax.
-    actual = Encoder(model_path).extract_features(image).logits.mean((0, 1))
+    encoder = Encoder(model_path)
+    actual = encoder.compute_logits(encoder.extract_features(image).coarse).mean((0, 1))
     return float(np.abs((actual - actual.mean()) - (expected - expected.mean())).max())
 
 
