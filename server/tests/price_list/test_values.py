@@ -83,6 +83,7 @@ def test_parsers_raise_only_cell_errors(cell):
         ("beamAngle", "36", "36°"),
         ("ipRating", 65.0, "IP65"),
         ("hsnCode", "9405 11 00", "94051100"),
+        ("hsnCode", 9405.10, "940510"),
         ("modelNo", '="00123"', "00123"),
         ("modelNo", 8901234567890.0, "8901234567890"),
     ],

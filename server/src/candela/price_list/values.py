@@ -107,7 +107,11 @@ def parse_gst_rate(cell: Cell) -> int:
 
 def parse_hsn_code(cell: Cell) -> str:
     # An exporter that treats the column as floating point writes 9405 as "9405.0".
-    code = parse_code(cell).removesuffix(".0").replace(" ", "").replace(".", "")
+    text = parse_code(cell).removesuffix(".0")
+    code = text.replace(" ", "").replace(".", "")
+    # HSN digits come in pairs, and a numeric cell drops the last zero of 9405.10.
+    if "." in text and len(code) % 2:
+        code += "0"
     if not re.fullmatch(r"[0-9]{4,8}", code):
         raise CellError("is not an HSN code of 4 to 8 digits")
     return code
