@@ -25,7 +25,10 @@ export function DialogView({ dialog }: { dialog: Dialog }) {
       onAccessibilityEscape={() => closeDialog(false)}
       className="absolute inset-0 items-center justify-center bg-black/60 p-6"
     >
-      <View className="w-full max-w-sm rounded-[28px] bg-background p-5" style={FLOATING_SHADOW}>
+      <View
+        className="w-full max-w-sm rounded-[28px] border border-gray-5 bg-background p-5"
+        style={FLOATING_SHADOW}
+      >
         <Text role="heading" variant="heading">
           {title}
         </Text>

@@ -20,7 +20,7 @@ export function DescribeField({ search }: { search: DescribeSearch }) {
       </View>
       <TextInput
         aria-label="Describe the light"
-        placeholder="Type, finish, room, wattage or budget, in your own words"
+        placeholder="Type, finish, room or budget, in your own words"
         placeholderTextColor={palette.gray[9]}
         value={text}
         onChangeText={editText}
