@@ -48,11 +48,20 @@ test("an admin creates, edits and deletes a product with photos", async ({ page 
   expect([catalogImageUrls.length, price]).toEqual([2, 2450.5]);
 
   await row.click();
+  const mainPhoto = page
+    .getByRole("button", { name: /^Catalog photo 1/ })
+    .locator("img")
+    .last();
+  const previousSource = (await mainPhoto.getAttribute("src")) ?? "";
   await pressButton(page, "Catalog photo 2");
   await pressButton(page, "Make main");
+  // A menu's action runs only after the menu has closed.
+  await expect(mainPhoto).not.toHaveAttribute("src", previousSource);
   await pressButton(page, "Save changes");
   await expect(page.getByText(`${modelNo} saved`)).toBeVisible();
-  expect((await findProduct(modelNo)).catalogImageUrls).toEqual(catalogImageUrls.toReversed());
+  await expect
+    .poll(async () => (await findProduct(modelNo)).catalogImageUrls)
+    .toEqual(catalogImageUrls.toReversed());
 
   await row.click();
   await pressButton(page, "Delete product");

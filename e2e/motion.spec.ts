@@ -37,8 +37,12 @@ test("two images at 5 seconds give a playable 5-second video that can be shared"
   const video = page.getByLabel("Video of the lights coming on");
   await expect(video).toBeVisible({ timeout: 120_000 });
   await expect(video).toHaveJSProperty("duration", 5);
-  const firstBrightness = await measureBrightness(video, 0.01);
-  expect(await measureBrightness(video, 4.99)).toBeGreaterThan(1.5 * firstBrightness);
+  // A busy browser can report a seek before it has a frame to draw, which measures as 0.
+  await expect(async () => {
+    const firstBrightness = await measureBrightness(video, 0.01);
+    expect(firstBrightness).toBeGreaterThan(0);
+    expect(await measureBrightness(video, 4.99)).toBeGreaterThan(1.5 * firstBrightness);
+  }).toPass({ timeout: 60_000 });
   const jobs = await (await createClient(member)).request("GET", "/motion");
   expect(jobs).toMatchObject([{ status: "done", durationSec: 5 }]);
 
